@@ -1,0 +1,50 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'nativewind',
+  'standard-navigation',
+  'dseg',
+];
+
+/** Suites that load React Native. They run once per platform; all other suites run once on Node. */
+const PLATFORM_SUITE_PATTERN = '/test/(acceptance|screens|components|services|storage)/';
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    testMatch: [`<rootDir>${PLATFORM_SUITE_PATTERN}**/*.test.ts?(x)`],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: [PLATFORM_SUITE_PATTERN],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
