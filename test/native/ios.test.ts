@@ -142,8 +142,16 @@ describe('backup', () => {
 
   test('the exclusion is set at launch, before React Native starts', () => {
     expect(project.readText('DrawRate/AppDelegate.swift')).toMatch(
-      /didFinishLaunchingWithOptions.*isExcludedFromBackup = true.*startReactNative/s,
+      /didFinishLaunchingWithOptions.*isExcludedFromBackup = true.*reactNativeFactory = factory/s,
     );
+  });
+});
+
+test('the app adopts the scene life cycle, without which an Xcode 27 build cannot launch', () => {
+  expect(readAppPlist('Info.plist').UIApplicationSceneManifest).toMatchObject({
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    },
   });
 });
 
