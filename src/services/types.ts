@@ -1,3 +1,46 @@
+import type { Draw, DrawDetails } from '@/domain/draw';
+import type { Settings } from '@/domain/settings';
+import type { Site } from '@/domain/site';
+import type { TimerState } from '@/domain/timer';
+
+/** Every method is synchronous and atomic: a failed write throws and changes nothing. */
+export type DrawStore = {
+  /** Ordered newest first. */
+  listDraws: () => Draw[];
+  /** Deletes the oldest other draws above the limit. Saving an existing id has no effect. */
+  saveDraw: (draw: Draw) => void;
+  updateDraw: (drawId: string, details: DrawDetails) => void;
+  deleteDraw: (drawId: string) => void;
+  /** Ordered by name. */
+  listSites: () => Site[];
+  addSite: (site: Site) => void;
+  renameSite: (siteId: string, name: string) => void;
+  /** Moves the site's draws to `replacementSiteId`; null leaves them unassigned. */
+  deleteSite: (siteId: string, replacementSiteId: string | null) => void;
+  getSettings: () => Settings;
+  saveSettings: (settings: Settings) => void;
+};
+
+export type TimerStore = {
+  /** Resolves to the idle state when the stored state is missing, unreadable or invalid. */
+  loadTimer: () => Promise<TimerState>;
+  saveTimer: (timer: TimerState) => Promise<void>;
+};
+
+export type Clock = {
+  /** Time since boot. It survives an app restart and pauses while the phone is suspended. */
+  getMonotonicMs: () => number;
+  /** The monotonic time of a touch event that has just been delivered. */
+  getTouchMonotonicMs: (touchTimestampMs: number) => number;
+  getWallTimeMs: () => number;
+};
+
+/** Writes a file and opens the system share sheet. Cancelling the sheet is not an error. */
+export type FileSharer = {
+  shareCsv: (fileName: string, csv: string) => Promise<void>;
+  sharePdf: (fileName: string, html: string) => Promise<void>;
+};
+
 /** An 8-bit luma image in row-major order. */
 export type GrayscaleFrame = { width: number; height: number; pixels: Uint8Array };
 
@@ -11,4 +54,13 @@ export type RecognizedTotal = {
 
 export type TotalReader = {
   read: (frame: GrayscaleFrame) => Promise<RecognizedTotal | null>;
+};
+
+export type Services = {
+  drawStore: DrawStore;
+  timerStore: TimerStore;
+  clock: Clock;
+  fileSharer: FileSharer;
+  createId: () => string;
+  triggerHapticTick: () => void;
 };

@@ -1,0 +1,42 @@
+import { hasSameTags, type Draw, type DrawTags } from './draw';
+import { isGasoline, isSameFuel, listDistinctFuels, STANDARD_FUELS } from './grade';
+import { getNextPumpNumber } from './pump';
+
+export type NextDrawSuggestions = { nextGrade: DrawTags | null; nextPump: DrawTags | null };
+
+/**
+ * Suggests what to test after `selectedTags`, provided that they belong to the latest draw.
+ * `todayDraws` is ordered newest first.
+ */
+export function suggestNextDraws(todayDraws: Draw[], selectedTags: DrawTags): NextDrawSuggestions {
+  const [latestDraw] = todayDraws;
+  if (!latestDraw || !hasSameTags(latestDraw, selectedTags)) {
+    return { nextGrade: null, nextPump: null };
+  }
+
+  const siteDraws = todayDraws.filter((draw) => draw.siteId === selectedTags.siteId);
+  const pumpDraws = siteDraws.filter((draw) => draw.pumpNumber === selectedTags.pumpNumber);
+
+  // A gasoline pump usually has all three grades. Other fuels count once tested at this site.
+  const gasolineFuels = STANDARD_FUELS.filter((fuel) => isGasoline(fuel.grade));
+  const siteFuels = listDistinctFuels([...gasolineFuels, ...siteDraws]);
+  const nextFuel = siteFuels
+    .slice(siteFuels.findIndex((fuel) => isSameFuel(fuel, selectedTags)))
+    .find((fuel) => !pumpDraws.some((draw) => isSameFuel(draw, fuel)));
+
+  const pumpNumber = getNextPumpNumber(selectedTags.pumpNumber);
+  const [firstFuel] = listDistinctFuels(pumpDraws);
+  return {
+    nextGrade: nextFuel ? { ...selectedTags, ...nextFuel } : null,
+    nextPump: pumpNumber === null ? null : { ...selectedTags, ...firstFuel, pumpNumber },
+  };
+}
+
+/**
+ * A technician who stopped at a whole number of gallons is likely to stop there again.
+ * `draws` is ordered newest first.
+ */
+export function suggestReadingGal(draws: Draw[]): number | null {
+  const previousReadingGal = draws[0]?.readingGal ?? null;
+  return Number.isInteger(previousReadingGal) ? previousReadingGal : null;
+}
