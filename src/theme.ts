@@ -7,6 +7,7 @@ export const colors = {
   borderStrong: '#596A84',
   text: '#EEF4FF',
   muted: '#B6C2D5',
+  placeholder: '#8391A8',
   onAccent: '#0F172A',
   accent: '#86A2E8',
   accentPressed: '#6F8DDA',
@@ -31,3 +32,10 @@ export const fontFamilies = {
 } as const;
 
 export const MIN_TOUCH_TARGET_DP = 48;
+
+export const MAX_FONT_SCALE = 2;
+/** For text that is already large, or that labels a graphic of fixed size. */
+export const MAX_DISPLAY_FONT_SCALE = 1.3;
+
+/** Up to this window height, a full instrument panel and a field do not fit above the keyboard. */
+export const MAX_SHORT_SCREEN_HEIGHT_DP = 700;

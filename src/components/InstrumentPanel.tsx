@@ -1,0 +1,23 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+
+type Props = PropsWithChildren<{ label: string; indicator?: ReactNode }>;
+
+/** A dispenser's glass display in its bezel. */
+export function InstrumentPanel({ label, indicator, children }: Props) {
+  return (
+    <View className="rounded-2xl border border-borderStrong bg-bezel p-[5px]">
+      <View className="gap-1.5 rounded-xl bg-glass px-3.5 py-2.5">
+        <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText aria-hidden variant="overline" color="muted">
+            {label}
+          </AppText>
+          {indicator}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { Draw, DrawTags } from '@/domain/draw';
+import { getFuelName, listDistinctFuels, STANDARD_FUELS } from '@/domain/grade';
+import { UNASSIGNED_SITE, type Site } from '@/domain/site';
+
+import { SelectField } from '../SelectField';
+import { GradePickerSheet } from './GradePickerSheet';
+import { PumpPickerSheet } from './PumpPickerSheet';
+import { SitePickerSheet } from './SitePickerSheet';
+
+type Props = {
+  tags: DrawTags;
+  sites: Site[];
+  /** The source of the Other grade names already used. */
+  draws: Draw[];
+  onAddSite: (name: string) => Site;
+  onChange: (tags: DrawTags) => void;
+};
+
+/** The site, pump and grade fields, each with its picker. */
+export function DrawTagSelectors({ tags, sites, draws, onAddSite, onChange }: Props) {
+  const [openPicker, setOpenPicker] = useState<'site' | 'pump' | 'grade' | null>(null);
+  const siteName = sites.find((site) => site.id === tags.siteId)?.name ?? UNASSIGNED_SITE.name;
+
+  function closePicker() {
+    setOpenPicker(null);
+  }
+
+  function applyChanges(changes: Partial<DrawTags>) {
+    onChange({ ...tags, ...changes });
+    closePicker();
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <SelectField
+        label="Site"
+        value={siteName}
+        className="grow-[4] basis-24"
+        onPress={() => setOpenPicker('site')}
+      />
+      <SelectField label="Pump" value={tags.pumpNumber} onPress={() => setOpenPicker('pump')} />
+      <SelectField
+        label="Grade"
+        value={getFuelName(tags)}
+        className="min-w-24 max-w-full grow"
+        onPress={() => setOpenPicker('grade')}
+      />
+
+      {openPicker === 'site' && (
+        <SitePickerSheet
+          sites={sites}
+          selectedSiteId={tags.siteId}
+          onSelect={(siteId) => applyChanges({ siteId })}
+          onAddSite={(name) => applyChanges({ siteId: onAddSite(name).id })}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'pump' && (
+        <PumpPickerSheet
+          selectedPumpNumber={tags.pumpNumber}
+          onSelect={(pumpNumber) => applyChanges({ pumpNumber })}
+          onClose={closePicker}
+        />
+      )}
+      {openPicker === 'grade' && (
+        <GradePickerSheet
+          fuels={listDistinctFuels([...STANDARD_FUELS, ...draws, tags])}
+          selectedFuel={tags}
+          onSelect={applyChanges}
+          onClose={closePicker}
+        />
+      )}
+    </View>
+  );
+}

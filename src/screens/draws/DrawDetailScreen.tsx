@@ -1,0 +1,71 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+
+import { CalculationCard } from '@/components/CalculationCard';
+import { FieldGroup } from '@/components/FieldGroup';
+import { FlowRatePanel } from '@/components/FlowRatePanel';
+import { HeaderBar } from '@/components/HeaderBar';
+import { IconButton } from '@/components/IconButton';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { ScrollContent } from '@/components/ScrollContent';
+import { ValueRow } from '@/components/ValueRow';
+import { useDrawLog } from '@/contexts/DrawLogContext';
+import { getFuelName } from '@/domain/grade';
+import type { ScreenProps } from '@/routes/types';
+import { MODE_LABELS } from '@/utils/drawLabels';
+import { formatDateTime } from '@/utils/formatDates';
+
+import { DeleteDrawSheet } from './DeleteDrawSheet';
+
+export function DrawDetailScreen({ navigation, route }: ScreenProps<'DrawDetail'>) {
+  const { drawId } = route.params;
+  const { draws, getSiteName } = useDrawLog();
+  const [isDeletePending, setIsDeletePending] = useState(false);
+  const draw = draws.find(({ id }) => id === drawId);
+  // The draw is missing only between its deletion and the close of this screen.
+  if (!draw) return null;
+
+  return (
+    <ScreenLayout
+      header={
+        <HeaderBar title="Draw Detail" onBack={() => navigation.goBack()}>
+          <IconButton
+            label="Edit"
+            icon={Pencil}
+            onPress={() => navigation.navigate('EditDraw', { drawId })}
+          />
+          <IconButton
+            label="Delete"
+            icon={Trash}
+            color="red"
+            onPress={() => setIsDeletePending(true)}
+          />
+        </HeaderBar>
+      }
+    >
+      <ScrollContent>
+        <FlowRatePanel gpm={draw.gpm} grade={draw.grade} />
+        <CalculationCard measurement={draw} grade={draw.grade} />
+        <FieldGroup title="Details">
+          <ValueRow label="Site" value={getSiteName(draw.siteId)} />
+          <ValueRow label="Pump and grade" value={`${draw.pumpNumber} · ${getFuelName(draw)}`} />
+          <ValueRow label="Tested" value={formatDateTime(draw.createdAt)} />
+          <ValueRow label="Mode" value={MODE_LABELS[draw.mode]} />
+          <ValueRow
+            label="Note"
+            value={draw.note ?? 'None'}
+            valueColor={draw.note === null ? 'muted' : 'text'}
+          />
+        </FieldGroup>
+      </ScrollContent>
+      {isDeletePending && (
+        <DeleteDrawSheet
+          draw={draw}
+          onCancel={() => setIsDeletePending(false)}
+          onDeleted={() => navigation.goBack()}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

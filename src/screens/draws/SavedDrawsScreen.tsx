@@ -1,0 +1,67 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import Timer from 'lucide-react-native/icons/timer';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { EmptyState } from '@/components/EmptyState';
+import { HeaderBar } from '@/components/HeaderBar';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { ScrollContent } from '@/components/ScrollContent';
+import { SearchField } from '@/components/SearchField';
+import { useDrawLog } from '@/contexts/DrawLogContext';
+import { MAX_DRAW_COUNT } from '@/domain/draw';
+import { filterBySiteName } from '@/domain/site';
+import type { ScreenProps } from '@/routes/types';
+import { formatCount } from '@/utils/formatNumbers';
+
+import { DrawList } from './DrawList';
+
+export function SavedDrawsScreen({ navigation }: ScreenProps<'SavedDraws'>) {
+  const { draws, getSiteName } = useDrawLog();
+  const [query, setQuery] = useState('');
+  const listedDraws = filterBySiteName(draws, query, (draw) => getSiteName(draw.siteId));
+  const openDraw = useCallback(
+    (drawId: string) => navigation.navigate('DrawDetail', { drawId }),
+    [navigation],
+  );
+
+  const header = <HeaderBar title="Saved Draws" onBack={() => navigation.goBack()} />;
+
+  if (draws.length === 0) {
+    return (
+      <ScreenLayout
+        header={header}
+        footer={<ActionButton label="Go to the Meter" onPress={() => navigation.popToTop()} />}
+      >
+        <ScrollContent>
+          <EmptyState icon={Timer} title="No draws yet — time your first draw on the Meter." />
+        </ScrollContent>
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout header={header}>
+      <View className="px-4 pb-1 pt-3">
+        <SearchField label="Search by site" query={query} onChangeQuery={setQuery} />
+      </View>
+      <DrawList
+        draws={listedDraws}
+        countLabel={
+          listedDraws === draws
+            ? `${draws.length} of ${MAX_DRAW_COUNT} draws`
+            : `${formatCount(listedDraws.length, 'draw')} found`
+        }
+        emptyState={
+          <EmptyState
+            icon={SearchX}
+            title="No draws match that site"
+            message="Check the spelling, or try part of the name."
+          />
+        }
+        onOpenDraw={openDraw}
+      />
+    </ScreenLayout>
+  );
+}

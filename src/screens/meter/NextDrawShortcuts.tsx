@@ -1,0 +1,34 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { ButtonRow } from '@/components/ButtonRow';
+import { ShortcutChip } from '@/components/ShortcutChip';
+import { useDrawLog } from '@/contexts/DrawLogContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSettings } from '@/contexts/SettingsContext';
+import { getFuelName } from '@/domain/grade';
+import { suggestNextDraws } from '@/domain/suggestions';
+
+export function NextDrawShortcuts() {
+  const nowMs = useServices().clock.getWallTimeMs();
+  const { selectedTags, selectTags } = useSettings();
+  const todayDraws = useDrawLog().draws.filter((draw) => isSameDay(draw.createdAt, nowMs));
+  const { nextGrade, nextPump } = suggestNextDraws(todayDraws, selectedTags);
+  if (!nextGrade && !nextPump) return null;
+
+  return (
+    <ButtonRow>
+      {nextGrade && (
+        <ShortcutChip
+          label={`Next: ${getFuelName(nextGrade)}`}
+          onPress={() => selectTags(nextGrade)}
+        />
+      )}
+      {nextPump && (
+        <ShortcutChip
+          label={`Next: Pump ${nextPump.pumpNumber}`}
+          onPress={() => selectTags(nextPump)}
+        />
+      )}
+    </ButtonRow>
+  );
+}

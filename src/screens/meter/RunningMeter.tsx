@@ -1,0 +1,52 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ScrollContent } from '@/components/ScrollContent';
+import { useDrawLog } from '@/contexts/DrawLogContext';
+import { useSettings } from '@/contexts/SettingsContext';
+import { useTimer } from '@/contexts/TimerContext';
+import type { StartedTimer } from '@/domain/timer';
+import { formatDrawTags } from '@/utils/drawLabels';
+import { formatGallons } from '@/utils/formatNumbers';
+
+import { MeterPanel } from './MeterPanel';
+import { TimerButton } from './TimerButton';
+
+function KeepAwake() {
+  useKeepAwake('running-timer', { suppressDeactivateWarnings: true });
+  return null;
+}
+
+type Props = { timer: StartedTimer };
+
+export function RunningMeter({ timer }: Props) {
+  const { selectedTags } = useSettings();
+  const { getSiteName } = useDrawLog();
+  const { stopDraw } = useTimer();
+
+  return (
+    <>
+      {timer.status === 'running' && <KeepAwake />}
+      <View className="shrink">
+        <ScrollContent>
+          <MeterPanel timer={timer} />
+          <View accessible className="gap-0.5 rounded-xl border border-border bg-card p-3">
+            <AppText variant="heading" numberOfLines={2} className="text-center">
+              {formatDrawTags(selectedTags, getSiteName(selectedTags.siteId))}
+            </AppText>
+            <AppText variant="caption" color="muted" className="text-center">
+              Started at {formatGallons(timer.offsetGal)} gal
+            </AppText>
+          </View>
+        </ScrollContent>
+      </View>
+      <View className="grow gap-2 px-4 pb-2.5">
+        <AppText variant="caption" color="muted" className="text-center">
+          Close the nozzle and tap Stop together
+        </AppText>
+        <TimerButton label="Stop" onPress={stopDraw} />
+      </View>
+    </>
+  );
+}

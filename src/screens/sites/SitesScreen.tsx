@@ -1,0 +1,94 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { FlatList, Keyboard, View } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { BottomSheet } from '@/components/BottomSheet';
+import { EmptyState } from '@/components/EmptyState';
+import { HeaderBar } from '@/components/HeaderBar';
+import { MIN_SEARCHABLE_SITE_COUNT } from '@/components/pickers/SiteOptionList';
+import { ScreenLayout } from '@/components/ScreenLayout';
+import { SearchField } from '@/components/SearchField';
+import { SiteNameForm } from '@/components/SiteNameForm';
+import { useDrawLog } from '@/contexts/DrawLogContext';
+import { filterBySiteName, UNASSIGNED_SITE, type Site } from '@/domain/site';
+import type { ScreenProps } from '@/routes/types';
+import { showToast } from '@/utils/showToast';
+
+import { SiteActionsSheet } from './SiteActionsSheet';
+import { SiteRow } from './SiteRow';
+
+export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
+  const { sites, draws, addSite } = useDrawLog();
+  const [query, setQuery] = useState('');
+  const [isAddingSite, setIsAddingSite] = useState(false);
+  const [selectedSite, setSelectedSite] = useState<Site | null>(null);
+  const hasUnassignedDraws = draws.some((draw) => draw.siteId === null);
+  const rows = hasUnassignedDraws ? [UNASSIGNED_SITE, ...sites] : sites;
+
+  function handleAddSite(name: string) {
+    addSite(name);
+    setQuery('');
+    setIsAddingSite(false);
+    showToast('success', 'Site added');
+  }
+
+  function openActions(site: Site) {
+    Keyboard.dismiss();
+    setSelectedSite(site);
+  }
+
+  return (
+    <ScreenLayout
+      header={<HeaderBar title="Sites" onBack={() => navigation.goBack()} />}
+      footer={<ActionButton label="Add site" icon={Plus} onPress={() => setIsAddingSite(true)} />}
+    >
+      {(sites.length >= MIN_SEARCHABLE_SITE_COUNT || query !== '') && (
+        <View className="px-4 pt-3">
+          <SearchField label="Search sites" query={query} onChangeQuery={setQuery} />
+        </View>
+      )}
+      <FlatList
+        data={filterBySiteName(rows, query, (site) => site.name)}
+        keyExtractor={(site) => String(site.id)}
+        windowSize={5}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow gap-2 px-4 py-3"
+        renderItem={({ item: site }) => (
+          <SiteRow
+            name={site.name}
+            draws={draws.filter((draw) => draw.siteId === site.id)}
+            onPress={() => navigation.navigate('SiteReport', { siteId: site.id })}
+            onOpenActions={site.id === null ? undefined : () => openActions(site)}
+          />
+        )}
+        ListEmptyComponent={
+          rows.length === 0 ? (
+            <EmptyState
+              icon={MapPin}
+              title="No sites yet"
+              message="Add the stations you service. Each one gets its own draws and report."
+            />
+          ) : (
+            <EmptyState
+              icon={SearchX}
+              title="No site matches your search"
+              message="Check the spelling, or add it as a new site."
+            />
+          )
+        }
+      />
+      {isAddingSite && (
+        <BottomSheet title="New site" onClose={() => setIsAddingSite(false)}>
+          <SiteNameForm initialName={query} otherSites={sites} onSubmit={handleAddSite} />
+        </BottomSheet>
+      )}
+      {selectedSite && (
+        <SiteActionsSheet site={selectedSite} onClose={() => setSelectedSite(null)} />
+      )}
+    </ScreenLayout>
+  );
+}
