@@ -16,9 +16,13 @@ const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/support/emptyModule.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    // Both must use the package's src/ modules, which are the ones that its root export loads.
+    '^react-native-gesture-handler/jest-utils$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },

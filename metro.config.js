@@ -1,8 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const { createMetroConfig } = require('./tools/createMetroConfig');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  configPath: './tailwind.config.ts',
-  inlineRem: 16,
-});
+module.exports = createMetroConfig(__dirname);

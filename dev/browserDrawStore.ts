@@ -1,0 +1,44 @@
+import { openSqliteDrawStore } from '@/db/sqliteDrawStore';
+import type { DrawStore } from '@/services/types';
+import type { KeyValueStorage } from '@/storage/timerStore';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { drizzle } from 'drizzle-orm/sql-js';
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
+
+
+import { interceptWrites } from './interceptWrites';
+import type { Scenario } from './scenarios';
+
+const DATABASE_KEY = 'database';
+const CORRUPT_DATABASE_BASE64 = btoa('This file is not a SQLite database.');
+
+/** Opens the production store on sql.js, and copies the database to `storage` after each write. */
+export async function openBrowserDrawStore(
+  storage: KeyValueStorage,
+  scenario: Scenario,
+): Promise<DrawStore> {
+  const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
+  const storedBase64 = scenario.isCorrupt
+    ? CORRUPT_DATABASE_BASE64
+    : await storage.getItem(DATABASE_KEY);
+  const sqlite = new sqlJs.Database(toByteArray(storedBase64 ?? ''));
+  const drawStore = await openSqliteDrawStore(drizzle(sqlite));
+
+  function persistDatabase() {
+    void storage.setItem(DATABASE_KEY, fromByteArray(sqlite.export()));
+    // export() reopens the connection, which resets every pragma.
+    sqlite.run('PRAGMA foreign_keys = ON');
+  }
+
+  if (storedBase64 === null) {
+    scenario.seedStore?.(drawStore, Date.now());
+    persistDatabase();
+  }
+  if (scenario.isReadOnly) sqlite.run('PRAGMA query_only = ON');
+
+  return interceptWrites(drawStore, (write) => {
+    write();
+    persistDatabase();
+  });
+}

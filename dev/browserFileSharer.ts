@@ -1,0 +1,17 @@
+import type { FileSharer } from '@/services/types';
+
+function downloadFile(fileName: string, content: string, type: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+  return Promise.resolve();
+}
+
+/** A page cannot create a PDF, so the report downloads as the HTML that a phone would print. */
+export const browserFileSharer: FileSharer = {
+  shareCsv: (fileName, csv) => downloadFile(fileName, csv, 'text/csv'),
+  sharePdf: (fileName, html) =>
+    downloadFile(fileName.replace(/\.pdf$/, '.html'), html, 'text/html'),
+};
