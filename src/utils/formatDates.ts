@@ -30,3 +30,18 @@ export function formatDay(timestamp: Timestamp, nowMs: number): string {
 export function formatTimeOrDate(timestamp: Timestamp, nowMs: number): string {
   return isSameDay(timestamp, nowMs) ? formatTime(timestamp) : formatShortDate(timestamp, nowMs);
 }
+
+/** Formats as "Friday, January 8, 2027". */
+export function formatLongDate(timestamp: Timestamp): string {
+  return format(timestamp, 'EEEE, MMMM d, yyyy');
+}
+
+/** Formats as "2027-01-08". */
+export function formatIsoDate(timestamp: Timestamp): string {
+  return format(timestamp, 'yyyy-MM-dd');
+}
+
+/** Formats as "21:41:05". */
+export function formatIsoTime(timestamp: Timestamp): string {
+  return format(timestamp, 'HH:mm:ss');
+}

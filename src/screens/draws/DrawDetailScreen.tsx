@@ -1,9 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { CalculationCard } from '@/components/CalculationCard';
 import { FieldGroup } from '@/components/FieldGroup';
+import { FlowChangeSummary } from '@/components/FlowChangeSummary';
 import { FlowRatePanel } from '@/components/FlowRatePanel';
 import { HeaderBar } from '@/components/HeaderBar';
 import { IconButton } from '@/components/IconButton';
@@ -11,6 +13,7 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { ScrollContent } from '@/components/ScrollContent';
 import { ValueRow } from '@/components/ValueRow';
 import { useDrawLog } from '@/contexts/DrawLogContext';
+import { findFlowChange } from '@/domain/flowChange';
 import { getFuelName } from '@/domain/grade';
 import type { ScreenProps } from '@/routes/types';
 import { MODE_LABELS } from '@/utils/drawLabels';
@@ -26,6 +29,7 @@ export function DrawDetailScreen({ navigation, route }: ScreenProps<'DrawDetail'
   // The draw is missing only between its deletion and the close of this screen.
   if (!draw) return null;
 
+  const change = findFlowChange(draw, draws);
   return (
     <ScreenLayout
       header={
@@ -46,6 +50,11 @@ export function DrawDetailScreen({ navigation, route }: ScreenProps<'DrawDetail'
     >
       <ScrollContent>
         <FlowRatePanel gpm={draw.gpm} grade={draw.grade} />
+        {change && (
+          <View className="rounded-xl border border-border bg-card px-3.5 py-3">
+            <FlowChangeSummary change={change} />
+          </View>
+        )}
         <CalculationCard measurement={draw} grade={draw.grade} />
         <FieldGroup title="Details">
           <ValueRow label="Site" value={getSiteName(draw.siteId)} />

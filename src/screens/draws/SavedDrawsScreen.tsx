@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import Share from 'lucide-react-native/icons/share';
 import Timer from 'lucide-react-native/icons/timer';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
@@ -6,16 +7,25 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/EmptyState';
 import { HeaderBar } from '@/components/HeaderBar';
+import { IconButton } from '@/components/IconButton';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SearchField } from '@/components/SearchField';
 import { useDrawLog } from '@/contexts/DrawLogContext';
-import { MAX_DRAW_COUNT } from '@/domain/draw';
+import { MAX_DRAW_COUNT, type Draw } from '@/domain/draw';
 import { filterBySiteName } from '@/domain/site';
+import { useExport } from '@/hooks/useExport';
 import type { ScreenProps } from '@/routes/types';
 import { formatCount } from '@/utils/formatNumbers';
 
+import { DrawLimitNotice } from './DrawLimitNotice';
 import { DrawList } from './DrawList';
+
+/** Holds the export state, so that an export does not re-render the list. */
+function ExportCsvButton({ draws }: { draws: Draw[] }) {
+  const { exportCsv } = useExport();
+  return <IconButton label="Export CSV" icon={Share} onPress={() => exportCsv(draws)} />;
+}
 
 export function SavedDrawsScreen({ navigation }: ScreenProps<'SavedDraws'>) {
   const { draws, getSiteName } = useDrawLog();
@@ -26,7 +36,11 @@ export function SavedDrawsScreen({ navigation }: ScreenProps<'SavedDraws'>) {
     [navigation],
   );
 
-  const header = <HeaderBar title="Saved Draws" onBack={() => navigation.goBack()} />;
+  const header = (
+    <HeaderBar title="Saved Draws" onBack={() => navigation.goBack()}>
+      {listedDraws.length > 0 && <ExportCsvButton draws={listedDraws} />}
+    </HeaderBar>
+  );
 
   if (draws.length === 0) {
     return (
@@ -43,7 +57,7 @@ export function SavedDrawsScreen({ navigation }: ScreenProps<'SavedDraws'>) {
 
   return (
     <ScreenLayout header={header}>
-      <View className="px-4 pb-1 pt-3">
+      <View className="px-4 pb-2 pt-3">
         <SearchField label="Search by site" query={query} onChangeQuery={setQuery} />
       </View>
       <DrawList
@@ -53,6 +67,7 @@ export function SavedDrawsScreen({ navigation }: ScreenProps<'SavedDraws'>) {
             ? `${draws.length} of ${MAX_DRAW_COUNT} draws`
             : `${formatCount(listedDraws.length, 'draw')} found`
         }
+        header={<DrawLimitNotice />}
         emptyState={
           <EmptyState
             icon={SearchX}

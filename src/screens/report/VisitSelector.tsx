@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { BottomSheet } from '@/components/BottomSheet';
+import { OptionRow } from '@/components/OptionRow';
+import { ScrollContent } from '@/components/ScrollContent';
+import { SelectField } from '@/components/SelectField';
+import { useServices } from '@/contexts/ServicesContext';
+import { formatDay } from '@/utils/formatDates';
+import { formatCount } from '@/utils/formatNumbers';
+import type { DrawDay } from '@/utils/groupDrawsByDay';
+
+type Props = { visits: DrawDay[]; selectedVisit: DrawDay; onSelect: (dayStartMs: number) => void };
+
+export function VisitSelector({ visits, selectedVisit, onSelect }: Props) {
+  const nowMs = useServices().clock.getWallTimeMs();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function formatVisit({ dayStartMs, draws }: DrawDay): string {
+    return `${formatDay(dayStartMs, nowMs)} · ${formatCount(draws.length, 'draw')}`;
+  }
+
+  function selectVisit({ dayStartMs }: DrawDay) {
+    setIsOpen(false);
+    onSelect(dayStartMs);
+  }
+
+  return (
+    <View>
+      <SelectField
+        label="Visit"
+        value={formatVisit(selectedVisit)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <BottomSheet title="Choose a visit" onClose={() => setIsOpen(false)}>
+          <ScrollContent>
+            <View className="gap-2">
+              {visits.map((visit) => (
+                <OptionRow
+                  key={visit.dayStartMs}
+                  label={formatVisit(visit)}
+                  isSelected={visit === selectedVisit}
+                  onPress={() => selectVisit(visit)}
+                />
+              ))}
+            </View>
+          </ScrollContent>
+        </BottomSheet>
+      )}
+    </View>
+  );
+}
