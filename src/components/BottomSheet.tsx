@@ -58,7 +58,7 @@ export function BottomSheet({ title, footer, onClose, children }: Props) {
               style={{ paddingBottom: insets.bottom }}
               onAccessibilityEscape={onClose}
             >
-              <View className="mt-2 min-h-touch flex-row items-center pl-4 pr-1.5">
+              <View className="z-10 -mb-1.5 mt-2 min-h-touch flex-row items-center pl-4 pr-1.5">
                 <AppText
                   role="heading"
                   variant="title"

@@ -20,7 +20,7 @@ export function SelectField({ label, value, className, onPress }: Props) {
       role="button"
       aria-label={`${label}, ${value}`}
       className={clsx(
-        'min-h-14 justify-center rounded-xl border border-border bg-input px-3 py-1.5 active:bg-accentTint',
+        'min-h-14 justify-center rounded-xl border border-border bg-input py-1.5 pl-2.5 pr-2 active:bg-accentTint',
         className,
       )}
       onPress={handlePress}

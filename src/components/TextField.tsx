@@ -11,6 +11,8 @@ const GALLONS_PROPS = {
   maxFontSizeMultiplier: MAX_DISPLAY_FONT_SCALE,
   inputMode: 'decimal',
   placeholder: '0.000',
+  // "done" would add a toolbar to the iOS keypad, which leaves no room on a short screen.
+  returnKeyType: 'default',
 } satisfies TextInputProps;
 
 // Sizes without a line height: iOS shifts the text of an input that has one.

@@ -38,7 +38,7 @@ export function DrawTagSelectors({ tags, sites, draws, onAddSite, onChange }: Pr
       <SelectField
         label="Site"
         value={siteName}
-        className="grow-[4] basis-24"
+        className="grow-[4] basis-20"
         onPress={() => setOpenPicker('site')}
       />
       <SelectField label="Pump" value={tags.pumpNumber} onPress={() => setOpenPicker('pump')} />

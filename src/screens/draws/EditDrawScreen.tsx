@@ -80,8 +80,8 @@ function EditDrawForm({ draw, onClose }: EditDrawFormProps) {
         <FormTextField control={control} name="noteText" label="Note" variant="note" />
         <Notice
           icon={Lock}
-          title={`${formatGpm(draw.gpm)} GPM on ${formatDateTime(draw.createdAt)}`}
-          message="Measured values can't be changed after a draw is saved."
+          title="The measurement can't be changed"
+          message={`${formatGpm(draw.gpm)} GPM on ${formatDateTime(draw.createdAt)}`}
         />
       </ScrollContent>
       {isPending && (

@@ -10,6 +10,12 @@ import { HeaderBar } from '@/components/HeaderBar';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { ScrollContent } from '@/components/ScrollContent';
 
+/** Drizzle wraps SQLite's error in one that only quotes the query. */
+function getRootCauseMessage(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? getRootCauseMessage(error.cause) : error.message;
+}
+
 export function LoadErrorScreen({ error, resetErrorBoundary }: FallbackProps) {
   return (
     <ScreenLayout
@@ -24,7 +30,7 @@ export function LoadErrorScreen({ error, resetErrorBoundary }: FallbackProps) {
         />
         <FieldGroup title="Technical details">
           <AppText selectable variant="caption" color="muted" numberOfLines={4}>
-            {String(error)}
+            {getRootCauseMessage(error)}
           </AppText>
         </FieldGroup>
       </ScrollContent>
