@@ -20,12 +20,16 @@ export async function setAppState(appState) {
   await act(async () => [...appStateListeners].forEach((listener) => listener(appState)));
 }
 
-export async function launchApp(createServices) {
+export function installFakeAppState() {
   AppState.currentState = 'active';
   AppState.addEventListener.mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+}
+
+export async function launchApp(createServices) {
+  installFakeAppState();
   render(<App createServices={createServices} />);
   await runTimers();
 }
