@@ -3,12 +3,18 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 
+export function InstrumentBezel({ children }: PropsWithChildren) {
+  return (
+    <View className="rounded-2xl border border-borderStrong bg-bezel p-[5px]">{children}</View>
+  );
+}
+
 type Props = PropsWithChildren<{ label: string; indicator?: ReactNode }>;
 
 /** A dispenser's glass display in its bezel. */
 export function InstrumentPanel({ label, indicator, children }: Props) {
   return (
-    <View className="rounded-2xl border border-borderStrong bg-bezel p-[5px]">
+    <InstrumentBezel>
       <View className="gap-1.5 rounded-xl bg-glass px-3.5 py-2.5">
         <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText aria-hidden variant="overline" color="muted">
@@ -18,6 +24,6 @@ export function InstrumentPanel({ label, indicator, children }: Props) {
         </View>
         {children}
       </View>
-    </View>
+    </InstrumentBezel>
   );
 }
