@@ -112,7 +112,7 @@ export const GUIDE_STEPS: GuideStep[] = [
     details: (
       <Notice
         title="If the display won't read"
-        message="Avoid glare, zoom in or turn on the light. Or type the total: your time is kept."
+        message="Avoid glare, zoom in or use the flashlight. Or type the total: your time is kept."
       />
     ),
   },
