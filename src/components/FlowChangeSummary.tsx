@@ -20,9 +20,10 @@ export function FlowChangeSummary({ change }: Props) {
   return (
     <View className="flex-row items-center gap-2.5">
       <Icon size={22} color={colors[getFlowStatusColor(getFlowStatus(change.draw))]} />
-      <AppText className="flex-1">
-        <AppText variant="strong">{formatFlowDelta(change)}</AppText> {formatFlowBaseline(change)}
-      </AppText>
+      <View className="flex-1 flex-row flex-wrap gap-x-1">
+        <AppText variant="strong">{formatFlowDelta(change)}</AppText>
+        <AppText className="max-w-full">{formatFlowBaseline(change)}</AppText>
+      </View>
     </View>
   );
 }

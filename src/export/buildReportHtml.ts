@@ -16,13 +16,21 @@ function renderTile(value: string | number, label: string, className = ''): Html
   return html`<div class="tile ${className}"><b>${value}</b> ${label}</div>`;
 }
 
-function renderSummary({ statusCounts, unratedCount }: VisitReport): Html {
+function renderSummary({ draws, statusCounts, unratedCount }: VisitReport): Html {
+  const isUnassigned = draws.some((draw) => draw.siteId === null);
   const statusTiles = statusCounts.map(({ status, count }) =>
     renderTile(count, FLOW_STATUS_LABELS[status], count > 0 ? status : 'muted'),
   );
   return html`
-    <div class="row summary block">
-      ${statusTiles} ${unratedCount > 0 && renderTile(unratedCount, 'Other fuels, not rated')}
+    <div class="block">
+      <h2>Summary</h2>
+      <p class="muted">
+        Each pump and grade counts once, by its latest draw.
+        ${isUnassigned && 'These draws have no site, and may come from different stations.'}
+      </p>
+      <div class="row summary">
+        ${statusTiles} ${unratedCount > 0 && renderTile(unratedCount, 'Other fuels, not rated')}
+      </div>
     </div>
   `;
 }
@@ -45,7 +53,7 @@ function renderDispensedVolumes(volumes: FuelVolume[]): Html {
   return html`
     <div class="block">
       <h2>Fuel dispensed</h2>
-      <p class="muted">All draws of this visit, start offsets included.</p>
+      <p class="muted">The total of the draws in this report, start offsets included.</p>
       <div class="row">${tiles}</div>
     </div>
   `;
@@ -68,7 +76,7 @@ function renderMethodAndSignature({ statusCounts }: VisitReport, visitName: stri
         not a test of its calibration.
       </p>
       <p>${definitions} Only Regular, Midgrade and Premium are rated.</p>
-      <h2>Tested by</h2>
+      <h2>Sign-off</h2>
       <p class="muted">${visitName}</p>
       <div class="row">
         <div class="signature">Technician’s name</div>

@@ -9,12 +9,12 @@ import { renderResultCell } from './renderResultTables';
 import { renderTable, type Column } from './renderTable';
 
 const MEASUREMENT_COLUMNS: Column[] = [
-  { label: 'Time', widthPercent: 10 },
+  { label: 'Time', widthPercent: 11 },
   { label: 'Reading (gal)', widthPercent: 17, className: 'number' },
   { label: '− Offset (gal)', widthPercent: 12, className: 'number' },
   { label: '= Net (gal)', widthPercent: 11, className: 'number' },
   { label: '÷ Elapsed (s)', widthPercent: 13, className: 'number' },
-  { label: '× 60 = GPM', widthPercent: 17, className: 'result' },
+  { label: '× 60 = GPM', widthPercent: 15, className: 'result' },
 ];
 
 function renderReading(draw: Draw): Html {

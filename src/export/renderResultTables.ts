@@ -19,9 +19,9 @@ const PUMP_COLUMN: Column = { label: 'Pump', widthPercent: 13 };
 const CHANGE_COLUMNS: Column[] = [
   PUMP_COLUMN,
   { label: 'Grade' },
-  { label: 'Tested', widthPercent: 22 },
-  { label: 'Before (GPM)', widthPercent: 16, className: 'result' },
-  { label: 'After (GPM)', widthPercent: 16, className: 'result' },
+  { label: 'Tested', widthPercent: 23 },
+  { label: 'Before (GPM)', widthPercent: 15, className: 'result' },
+  { label: 'After (GPM)', widthPercent: 15, className: 'result' },
   { label: 'Change', widthPercent: 17, className: 'number' },
 ];
 

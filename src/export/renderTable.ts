@@ -2,7 +2,7 @@ import { splitIntoChunks } from '@/domain/splitIntoChunks';
 
 import { html, type Html, type HtmlContent } from './html';
 
-/** This many rows fit on one page even when each has a note of the maximum length. */
+/** This many rows fit on one page even when each has a two-line note. */
 const MAX_BLOCK_ROW_COUNT = 12;
 
 /** Columns without `widthPercent` share the remaining width. */

@@ -31,18 +31,14 @@ export const REPORT_STYLES = html`
       margin: 0 auto;
       background: #fff;
       color: var(--text);
-      font:
-        11px/15px -apple-system,
-        Roboto,
-        Helvetica,
-        Arial,
-        sans-serif;
+      font-family: Roboto, Helvetica, Arial, sans-serif;
+      font-size: 12px;
+      line-height: 15px;
       font-variant-numeric: tabular-nums;
       overflow-wrap: anywhere;
       -webkit-text-size-adjust: none;
     }
     header {
-      margin-bottom: 12px;
       padding-bottom: 10px;
       border-bottom: 2px solid;
       font-size: 13px;
@@ -81,7 +77,7 @@ export const REPORT_STYLES = html`
       font-size: 10px;
     }
     thead th:first-child {
-      font-size: 11px;
+      font-size: inherit;
     }
     .block {
       padding-bottom: 7px;

@@ -51,7 +51,7 @@ export function DrawDetailScreen({ navigation, route }: ScreenProps<'DrawDetail'
       <ScrollContent>
         <FlowRatePanel gpm={draw.gpm} grade={draw.grade} />
         {change && (
-          <View className="rounded-xl border border-border bg-card px-3.5 py-3">
+          <View accessible className="rounded-xl border border-border bg-card px-3.5 py-3">
             <FlowChangeSummary change={change} />
           </View>
         )}

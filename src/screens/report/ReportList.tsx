@@ -72,6 +72,7 @@ export function ReportList({ report, grids, header, ...actions }: Props) {
       renderSectionHeader={({ section }) => (
         <View className="min-h-10 flex-row items-end gap-1 bg-screen pb-1.5">{section.header}</View>
       )}
+      initialNumToRender={7}
       maxToRenderPerBatch={5}
       windowSize={5}
       contentContainerStyle={styles.content}
