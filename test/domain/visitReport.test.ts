@@ -1,0 +1,42 @@
+import { buildVisitReport } from '@/domain/visitReport';
+
+import { buildDraw } from '../support/builders';
+
+const retestDraw = buildDraw({ siteId: 'maple', gpm: 8.42 });
+const slowDraw = buildDraw({ siteId: 'maple', gpm: 4.62, offsetGal: 1 });
+const premiumDraw = buildDraw({ siteId: 'maple', grade: 'Premium', gpm: 11, mode: 'camera' });
+const dieselDraw = buildDraw({ siteId: 'maple', grade: 'Diesel', gpm: 30, offsetGal: 0 });
+const earlierVisitDraw = buildDraw({ siteId: 'maple', gpm: 5.48 });
+const draws = [retestDraw, premiumDraw, dieselDraw, slowDraw];
+const report = buildVisitReport(draws, [...draws, earlierVisitDraw]);
+
+test('a retest replaces the earlier result in the status counts', () => {
+  expect(report.statusCounts).toEqual([
+    { status: 'inRange', count: 1 },
+    { status: 'slow', count: 0 },
+    { status: 'overLimit', count: 1 },
+  ]);
+});
+
+test('a fuel without a status is counted as not rated', () => {
+  expect(report.unratedCount).toBe(1);
+});
+
+test('a slow result that was retested in range has no likely cause', () => {
+  expect(report.likelyCauses).toEqual([]);
+});
+
+test('separates retests from changes since an earlier visit', () => {
+  expect(report.retests).toEqual([{ draw: retestDraw, previousDraw: slowDraw, deltaGpm: 3.8 }]);
+  expect(report.earlierVisitChanges).toEqual([
+    { draw: slowDraw, previousDraw: earlierVisitDraw, deltaGpm: -0.86 },
+  ]);
+});
+
+test('the gallons dispensed include offsets and replaced results', () => {
+  expect(report.dispensedVolumes.map(({ fuel, volumeGal }) => [fuel.grade, volumeGal])).toEqual([
+    ['Regular', 8.02],
+    ['Premium', 6],
+    ['Diesel', 15],
+  ]);
+});
