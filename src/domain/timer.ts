@@ -1,4 +1,4 @@
-import type { OffsetGal } from './volume';
+import { sumGallons, type OffsetGal } from './volume';
 
 /** Stop replaces Start under the finger, so the second tap of a double tap must not end the draw. */
 export const STOP_DEBOUNCE_MS = 300;
@@ -42,8 +42,15 @@ export type StoppedTimer = TimedDraw & {
 
 export type StartedTimer = RunningTimer | (TimedDraw & { status: 'capturingStop' }) | StoppedTimer;
 
-export type TimerState =
-  { status: 'idle' } | { status: 'capturingStart'; startTotal: number | null } | StartedTimer;
+type StartCapture = {
+  status: 'capturingStart';
+  /** Null while the camera is open. */
+  startTotal: number | null;
+  /** Set during a retake: the total that cancelling restores. */
+  previousStartTotal?: number;
+};
+
+export type TimerState = { status: 'idle' } | StartCapture | StartedTimer;
 
 export type Interruption = { kind: 'reboot' } | { kind: 'clockDrift'; driftMs: number };
 
@@ -59,12 +66,22 @@ export function isStarted(timer: TimerState): timer is StartedTimer {
 
 /** Begins, or retakes, the capture of the start total. */
 export function beginStartCapture(timer: TimerState): TimerState {
-  return isStarted(timer) ? timer : { status: 'capturingStart', startTotal: null };
+  if (timer.status === 'idle') return { status: 'capturingStart', startTotal: null };
+  if (timer.status !== 'capturingStart' || timer.startTotal === null) return timer;
+  return { status: 'capturingStart', startTotal: null, previousStartTotal: timer.startTotal };
+}
+
+/** Returns to the state before `beginStartCapture`. */
+export function cancelStartCapture(timer: TimerState): TimerState {
+  if (timer.status !== 'capturingStart' || timer.startTotal !== null) return timer;
+  return timer.previousStartTotal === undefined
+    ? IDLE_TIMER
+    : recordTotal(timer, timer.previousStartTotal);
 }
 
 /** Records the total that the current status is waiting for. */
 export function recordTotal(timer: TimerState, total: number): TimerState {
-  if (timer.status === 'capturingStart') return { ...timer, startTotal: total };
+  if (timer.status === 'capturingStart') return { status: 'capturingStart', startTotal: total };
   if (timer.status !== 'capturingStop') return timer;
   return { ...timer, status: 'stopped', stopTotal: total, draft: null };
 }
@@ -103,6 +120,11 @@ export function stopTimer(timer: TimerState, touchDownMonotonicMs: number): Time
 
 export function recordDraft(timer: TimerState, draft: ReadingDraft): TimerState {
   return timer.status === 'stopped' ? { ...timer, draft } : timer;
+}
+
+/** Returns the gallons that the dispenser shows at the instant of Start. */
+export function getTimingStartGal(draw: Pick<StartedDraw, 'startTotal' | 'offsetGal'>): number {
+  return sumGallons([draw.startTotal ?? 0, draw.offsetGal]);
 }
 
 export function getFinalElapsedMs(timer: TimedDraw): number {

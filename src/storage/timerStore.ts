@@ -40,7 +40,11 @@ function matchStatus(status: TimerState['status']) {
 }
 
 const RESTORABLE_TIMER_SCHEMAS = [
-  object({ status: matchStatus('capturingStart'), startTotal: totalSchema }),
+  object({
+    status: matchStatus('capturingStart'),
+    startTotal: totalSchema,
+    previousStartTotal: totalSchema.nonNullable().optional(),
+  }),
   runningSchema.shape({ status: matchStatus('running') }),
   timedSchema.shape({ status: matchStatus('capturingStop'), startTotal: totalSchema.required() }),
   timedSchema.shape({
