@@ -4,6 +4,8 @@ import { createTimerStore, type KeyValueStorage } from '@/storage/timerStore';
 
 import { openBrowserDrawStore } from './browserDrawStore';
 import { browserFileSharer } from './browserFileSharer';
+import { createCameraServices } from './camera/createCameraServices';
+import { observeTimerStore } from './observeTimerStore';
 import { DEFAULT_SCENARIO_NAME, getScenario } from './scenarios';
 
 /** A browser restarts `performance.now()` on reload. Adding the origin keeps it running. */
@@ -26,12 +28,14 @@ export async function createPreviewServices(): Promise<Services> {
     new URLSearchParams(location.search).get('scenario') ?? DEFAULT_SCENARIO_NAME;
   const scenario = getScenario(scenarioName);
   const storage = createBrowserStorage(`drawrate/${scenarioName}/`);
+  const timerStore = observeTimerStore(createTimerStore(storage));
 
   return {
     drawStore: await openBrowserDrawStore(storage, scenario),
-    timerStore: createTimerStore(storage),
+    timerStore,
     clock: browserClock,
     fileSharer: browserFileSharer,
+    ...createCameraServices(scenario, browserClock, timerStore.getTimer),
     createId: () => crypto.randomUUID(),
     triggerHapticTick: () => {},
   };

@@ -1,5 +1,6 @@
 import type { DrawStore } from '@/services/types';
 
+import type { CameraCondition } from './camera/createSimulatedCamera';
 import { seedDrawLimit, seedManySites, seedSampleWeek, seedShortLog } from './sampleData';
 
 export type Scenario = {
@@ -7,6 +8,10 @@ export type Scenario = {
   seedStore?: (drawStore: DrawStore, nowMs: number) => void;
   isReadOnly?: boolean;
   isCorrupt?: boolean;
+  cameraCondition?: CameraCondition;
+  isReaderScripted?: boolean;
+  /** How long the simulated dispenser keeps running after Stop. */
+  dispenserOverrunMs?: number;
 };
 
 export const DEFAULT_SCENARIO_NAME = 'fresh';
@@ -19,6 +24,18 @@ const SCENARIOS: Record<string, Scenario> = {
   'many-sites': { seedStore: seedManySites },
   'write-error': { seedStore: seedSampleWeek, isReadOnly: true },
   'open-error': { isCorrupt: true },
+  'camera-scripted': { isReaderScripted: true },
+  'camera-denied': { cameraCondition: 'denied' },
+  'camera-revoked': {
+    cameraCondition: 'denied',
+    seedStore: (drawStore) =>
+      drawStore.saveSettings({ ...drawStore.getSettings(), mode: 'camera' }),
+  },
+  'camera-unreadable': { cameraCondition: 'fogged' },
+  'camera-failed': { cameraCondition: 'failing' },
+  'camera-sideways': { cameraCondition: 'sideways' },
+  'camera-price-row': { cameraCondition: 'aimedAtSale' },
+  'camera-overrun': { dispenserOverrunMs: 4000 },
 };
 
 export function getScenario(scenarioName: string): Scenario {

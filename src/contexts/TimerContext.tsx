@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import {
   acceptClockDrift,
   beginStartCapture,
+  cancelStartCapture,
   detectInterruption,
   IDLE_TIMER,
   recordDraft,
@@ -18,6 +19,7 @@ import {
 import type { Clock } from '@/services/types';
 import { showToast } from '@/utils/showToast';
 
+import { CameraControlsProvider } from './CameraControlsContext';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
 import { useRequiredContext } from './useRequiredContext';
@@ -29,6 +31,7 @@ type TimerContextValue = {
   timer: TimerState;
   prompt: TimerPrompt | null;
   captureStartTotal: () => void;
+  cancelCapture: () => void;
   confirmTotal: (total: number) => void;
   startDraw: (touchDownMonotonicMs: number) => void;
   stopDraw: (touchDownMonotonicMs: number) => void;
@@ -86,6 +89,7 @@ export function TimerProvider({ initialTimer, children }: Props) {
     timer,
     prompt,
     captureStartTotal: () => applyTransition(beginStartCapture),
+    cancelCapture: () => applyTransition(cancelStartCapture),
     confirmTotal: (total) => applyTransition((current) => recordTotal(current, total)),
     saveDraft: (draft) => applyTransition((current) => recordDraft(current, draft)),
 
@@ -113,7 +117,11 @@ export function TimerProvider({ initialTimer, children }: Props) {
       setPrompt(null);
     },
   };
-  return <TimerContext value={value}>{children}</TimerContext>;
+  return (
+    <TimerContext value={value}>
+      <CameraControlsProvider>{children}</CameraControlsProvider>
+    </TimerContext>
+  );
 }
 
 export function useTimer(): TimerContextValue {

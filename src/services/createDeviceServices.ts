@@ -5,8 +5,10 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { openDatabaseSync } from 'expo-sqlite';
 
 import { openSqliteDrawStore } from '@/db/sqliteDrawStore';
+import { createTotalReader } from '@/reader/createTotalReader';
 import { createTimerStore } from '@/storage/timerStore';
 
+import { createDeviceCamera } from './camera/createDeviceCamera';
 import { deviceClock } from './deviceClock';
 import { createDeviceFileSharer } from './deviceFileSharer';
 import type { Services } from './types';
@@ -24,6 +26,8 @@ export async function createDeviceServices(): Promise<Services> {
     timerStore: createTimerStore(AsyncStorage),
     clock: deviceClock,
     fileSharer: createDeviceFileSharer(),
+    camera: createDeviceCamera(),
+    totalReader: createTotalReader(),
     createId: randomUUID,
     triggerHapticTick,
   };

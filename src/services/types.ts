@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { Draw, DrawDetails } from '@/domain/draw';
 import type { Settings } from '@/domain/settings';
 import type { Site } from '@/domain/site';
@@ -50,10 +52,43 @@ export type RecognizedTotal = {
   decimalCount: number;
   /** A probability from 0 to 1. */
   confidence: number;
+  /** Set when the last digits were changing, and `value` is truncated to tenths. */
+  isTruncated?: boolean;
 };
 
 export type TotalReader = {
   read: (frame: GrayscaleFrame) => Promise<RecognizedTotal | null>;
+};
+
+/** The region inside the framing box. A sideways photo does not map to the box, and has none. */
+export type FrameCapture =
+  | { isSideways: true }
+  | { isSideways: false; frame: GrayscaleFrame; capturedAtMonotonicMs: number };
+
+export type FrameSource = {
+  /** Always settles: rejects on an error, on a timeout, and while another capture is pending. */
+  captureFrame: () => Promise<FrameCapture>;
+};
+
+export type CameraControls = { isTorchOn: boolean; zoomStep: 'wide' | 'close' };
+
+export type CameraFault = 'denied' | 'failed';
+
+export type CameraStatus = 'starting' | 'ready' | 'sideways' | CameraFault;
+
+export type CameraPreviewProps = CameraControls & {
+  /** Receives a source once the camera is ready, and null at unmount. Must be a stable function. */
+  onSourceChange: (source: FrameSource | null) => void;
+  onError: () => void;
+};
+
+export type Camera = {
+  /** Resolves to whether the permission is granted, and never prompts. */
+  checkPermission: () => Promise<boolean>;
+  requestPermission: () => Promise<boolean>;
+  openSettings: () => Promise<void>;
+  /** Fills its parent. At most one may be mounted: on Android, a second one unbinds the first. */
+  Preview: ComponentType<CameraPreviewProps>;
 };
 
 export type Services = {
@@ -61,6 +96,8 @@ export type Services = {
   timerStore: TimerStore;
   clock: Clock;
   fileSharer: FileSharer;
+  camera: Camera;
+  totalReader: TotalReader;
   createId: () => string;
   triggerHapticTick: () => void;
 };

@@ -8,20 +8,25 @@ import { useSettings } from '@/contexts/SettingsContext';
 import { IDLE_TIMER } from '@/domain/timer';
 import type { ScreenProps } from '@/routes/types';
 
+import { CameraPermissionSheet } from './CameraPermissionSheet';
+import { CameraRevokedNotice } from './CameraRevokedNotice';
 import { HelpCard } from './HelpCard';
 import { MeterPanel } from './MeterPanel';
 import { ModeSelector } from './ModeSelector';
 import { NextDrawShortcuts } from './NextDrawShortcuts';
 import { RecentDraws } from './RecentDraws';
+import { useModeSelection } from './useModeSelection';
 
 type Props = Pick<ScreenProps<'Meter'>, 'navigation'>;
 
 export function IdleMeter({ navigation }: Props) {
   const { settings, selectedTags, updateSettings, selectTags } = useSettings();
   const { draws, sites, addSite } = useDrawLog();
+  const { fallbackReason, selectMode } = useModeSelection();
 
   return (
     <ScrollContent>
+      {fallbackReason === 'revoked' && <CameraRevokedNotice />}
       <MeterPanel timer={IDLE_TIMER} />
       <DrawTagSelectors
         tags={selectedTags}
@@ -37,13 +42,16 @@ export function IdleMeter({ navigation }: Props) {
           className="grow"
           onSelect={(offsetGal) => updateSettings({ offsetGal })}
         />
-        <ModeSelector />
+        <ModeSelector selectedMode={settings.mode} onSelect={selectMode} />
       </View>
       {!settings.helpSeen && <HelpCard onPress={() => navigation.navigate('Help')} />}
       <RecentDraws
         onOpenDraw={(drawId) => navigation.navigate('DrawDetail', { drawId })}
         onSeeAll={() => navigation.navigate('SavedDraws')}
       />
+      {fallbackReason === 'denied' && (
+        <CameraPermissionSheet onClose={() => selectMode('manual')} />
+      )}
     </ScrollContent>
   );
 }

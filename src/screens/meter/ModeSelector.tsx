@@ -1,18 +1,18 @@
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { useSettings } from '@/contexts/SettingsContext';
-import { MODES } from '@/domain/measurement';
+import { MODES, type Mode } from '@/domain/measurement';
 import { MODE_LABELS } from '@/utils/drawLabels';
 
-export function ModeSelector() {
-  const { settings, updateSettings } = useSettings();
+type Props = { selectedMode: Mode; onSelect: (mode: Mode) => void };
+
+export function ModeSelector({ selectedMode, onSelect }: Props) {
   return (
     <SegmentedControl
       label="Mode"
       options={MODES}
-      selectedOption={settings.mode}
+      selectedOption={selectedMode}
       className="grow"
       formatOption={(mode) => MODE_LABELS[mode]}
-      onSelect={(mode) => updateSettings({ mode })}
+      onSelect={onSelect}
     />
   );
 }

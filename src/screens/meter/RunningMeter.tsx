@@ -6,10 +6,11 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { useDrawLog } from '@/contexts/DrawLogContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { useTimer } from '@/contexts/TimerContext';
-import type { StartedTimer } from '@/domain/timer';
+import { getTimingStartGal, type StartedTimer } from '@/domain/timer';
 import { formatDrawTags } from '@/utils/drawLabels';
 import { formatGallons } from '@/utils/formatNumbers';
 
+import { LiveEstimate } from './LiveEstimate';
 import { MeterPanel } from './MeterPanel';
 import { TimerButton } from './TimerButton';
 
@@ -24,21 +25,28 @@ export function RunningMeter({ timer }: Props) {
   const { selectedTags } = useSettings();
   const { getSiteName } = useDrawLog();
   const { stopDraw } = useTimer();
+  const tagsLabel = formatDrawTags(selectedTags, getSiteName(selectedTags.siteId));
 
   return (
     <>
       {timer.status === 'running' && <KeepAwake />}
       <View className="shrink">
         <ScrollContent>
-          <MeterPanel timer={timer} />
-          <View accessible className="gap-0.5 rounded-xl border border-border bg-card p-3">
-            <AppText variant="heading" numberOfLines={2} className="text-center">
-              {formatDrawTags(selectedTags, getSiteName(selectedTags.siteId))}
-            </AppText>
-            <AppText variant="caption" color="muted" className="text-center">
-              Started at {formatGallons(timer.offsetGal)} gal
-            </AppText>
-          </View>
+          {timer.status === 'running' && timer.startTotal !== null ? (
+            <LiveEstimate timer={timer} tagsLabel={tagsLabel} />
+          ) : (
+            <>
+              <MeterPanel timer={timer} />
+              <View accessible className="gap-0.5 rounded-xl border border-border bg-card p-3">
+                <AppText variant="heading" numberOfLines={2} className="text-center">
+                  {tagsLabel}
+                </AppText>
+                <AppText variant="caption" color="muted" className="text-center">
+                  Started at {formatGallons(getTimingStartGal(timer))} gal
+                </AppText>
+              </View>
+            </>
+          )}
         </ScrollContent>
       </View>
       <View className="grow gap-2 px-4 pb-2.5">

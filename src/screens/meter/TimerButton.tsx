@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import Camera from 'lucide-react-native/icons/camera';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useRef } from 'react';
@@ -10,6 +11,12 @@ import { useServices } from '@/contexts/ServicesContext';
 import { colors, MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
 const APPEARANCE = {
+  'Capture start total': {
+    icon: Camera,
+    iconSize: 28,
+    textVariant: 'title',
+    className: 'min-h-[76px] bg-accent px-3',
+  },
   Start: { icon: Play, iconSize: 30, textVariant: 'headline', className: 'min-h-[76px] bg-green' },
   Stop: { icon: Square, iconSize: 46, textVariant: 'display', className: 'min-h-24 bg-red' },
 } as const;
@@ -52,6 +59,7 @@ export function TimerButton({ label, onPress }: Props) {
             variant={textVariant}
             color="onAccent"
             maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+            className="shrink"
           >
             {label}
           </AppText>

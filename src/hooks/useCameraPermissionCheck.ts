@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '@/contexts/ServicesContext';
+
+/** Checks the permission at mount and on each return to the foreground, as from Settings. */
+export function useCameraPermissionCheck(onResult: (isGranted: boolean) => void): void {
+  const { camera } = useServices();
+  const reportResult = useEffectEvent(onResult);
+
+  useEffect(() => {
+    let isMounted = true;
+    async function checkPermission() {
+      const isGranted = await camera.checkPermission().catch(() => false);
+      if (isMounted) reportResult(isGranted);
+    }
+
+    void checkPermission();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void checkPermission();
+    });
+    return () => {
+      isMounted = false;
+      subscription.remove();
+    };
+  }, [camera]);
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Viewfinder } from '@/components/Viewfinder';
+import { roundGpm } from '@/domain/flowRate';
+import { estimateLiveGpm } from '@/domain/recognition';
+import type { RunningTimer } from '@/domain/timer';
+import { useTotalRecognition } from '@/hooks/useTotalRecognition';
+
+import { useIsShortScreen } from '../useIsShortScreen';
+
+type Props = {
+  timer: RunningTimer;
+  /** Receives the displayed value of each usable frame, so that an equal one renders nothing. */
+  onEstimate: (gpm: number) => void;
+};
+
+export function LiveViewfinder({ timer, onEstimate }: Props) {
+  const isShortScreen = useIsShortScreen();
+  const [isLastFrameUsable, setIsLastFrameUsable] = useState(false);
+  const { preview, cameraStatus } = useTotalRecognition({
+    onFrame(sample) {
+      const gpm = sample && estimateLiveGpm(timer, sample);
+      setIsLastFrameUsable(gpm !== null);
+      if (gpm !== null) onEstimate(roundGpm(gpm));
+    },
+  });
+
+  return (
+    <View className="w-full" style={{ aspectRatio: isShortScreen ? 3.1 : 2.4 }}>
+      <Viewfinder
+        preview={preview}
+        cameraStatus={cameraStatus}
+        boxColor={isLastFrameUsable ? 'green' : 'text'}
+      />
+    </View>
+  );
+}
