@@ -1,6 +1,6 @@
 import type { Draw } from './draw';
 import { getFlowStatus, roundGpm } from './flowRate';
-import { GASOLINE_GRADES, isGasoline, type Grade } from './grade';
+import { GASOLINE_GRADES, isGasoline, STANDARD_FUELS, type Grade } from './grade';
 import { listPumpNumbers } from './resultGrid';
 
 /** A tripped mechanical leak detector restricts its line to about this rate, or less. */
@@ -21,29 +21,41 @@ function isSlow(draw: Draw): boolean {
   return getFlowStatus(draw) === 'slow';
 }
 
-function areAllSlow(draws: Draw[]): boolean {
-  return draws.length >= MIN_PATTERN_RESULT_COUNT && draws.every(isSlow);
+function formsPattern(draws: Draw[], isAffected: (draw: Draw) => boolean): boolean {
+  return draws.length >= MIN_PATTERN_RESULT_COUNT && draws.every(isAffected);
 }
 
 function isAtLeakDetectorRate(draw: Draw): boolean {
   return Math.round(roundGpm(draw.gpm)) <= LEAK_DETECTOR_GPM;
 }
 
-/** One grade is slow on every pump tested. */
-function findSupplyCauses(draws: Draw[]): GradeCause[] {
-  return GASOLINE_GRADES.flatMap((grade) => {
+/** One grade is affected on every pump tested. */
+function findSiteWideCauses(
+  kind: GradeCause['kind'],
+  draws: Draw[],
+  isAffected: (draw: Draw) => boolean,
+): GradeCause[] {
+  return STANDARD_FUELS.flatMap(({ grade }) => {
     const gradeDraws = draws.filter((draw) => draw.grade === grade);
-    if (!areAllSlow(gradeDraws)) return [];
-
-    const kind = gradeDraws.every(isAtLeakDetectorRate) ? 'leakDetector' : 'gradeSupply';
-    return { kind, grade, pumpNumbers: listPumpNumbers(gradeDraws) };
+    return formsPattern(gradeDraws, isAffected)
+      ? { kind, grade, pumpNumbers: listPumpNumbers(gradeDraws) }
+      : [];
   });
+}
+
+function omitExplainedGrades(draws: Draw[], causes: GradeCause[]): Draw[] {
+  return draws.filter((draw) => !causes.some(({ grade }) => grade === draw.grade));
 }
 
 /** One pump is slow on every grade tested. */
 function findPumpCauses(draws: Draw[]): PumpCause[] {
   return listPumpNumbers(draws)
-    .filter((pumpNumber) => areAllSlow(draws.filter((draw) => draw.pumpNumber === pumpNumber)))
+    .filter((pumpNumber) =>
+      formsPattern(
+        draws.filter((draw) => draw.pumpNumber === pumpNumber),
+        isSlow,
+      ),
+    )
     .map((pumpNumber) => ({ kind: 'hangingHardware', pumpNumber }));
 }
 
@@ -67,13 +79,17 @@ function findFilterCauses(draws: Draw[]): GradeCause[] {
  * explains. Unassigned draws may mix stations, so they have no cause.
  */
 export function findLikelyCauses(latestDraws: Draw[]): LikelyCause[] {
-  let draws = latestDraws.filter((draw) => draw.siteId !== null && isGasoline(draw.grade));
+  let draws = latestDraws.filter((draw) => draw.siteId !== null);
 
-  const supplyCauses = findSupplyCauses(draws);
-  draws = draws.filter((draw) => !supplyCauses.some(({ grade }) => grade === draw.grade));
+  // Diesel and E85 have no Slow status, but their lines have leak detectors too.
+  const leakCauses = findSiteWideCauses('leakDetector', draws, isAtLeakDetectorRate);
+  draws = omitExplainedGrades(draws, leakCauses).filter((draw) => isGasoline(draw.grade));
+
+  const supplyCauses = findSiteWideCauses('gradeSupply', draws, isSlow);
+  draws = omitExplainedGrades(draws, supplyCauses);
 
   const pumpCauses = findPumpCauses(draws);
   draws = draws.filter((draw) => !pumpCauses.some((cause) => cause.pumpNumber === draw.pumpNumber));
 
-  return [...supplyCauses, ...pumpCauses, ...findFilterCauses(draws)];
+  return [...leakCauses, ...supplyCauses, ...pumpCauses, ...findFilterCauses(draws)];
 }

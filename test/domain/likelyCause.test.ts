@@ -89,3 +89,10 @@ test.each([
 test('finds no cause for unassigned draws', () => {
   expect(findCauses([[4], [4]], null)).toEqual([]);
 });
+
+test('diesel at 3 GPM on every pump points to its leak detector', () => {
+  const dieselRow = [null, null, null, 3];
+  expect(findCauses([dieselRow, dieselRow])).toEqual([
+    { kind: 'leakDetector', grade: 'Diesel', pumpNumbers: ['1', '2'] },
+  ]);
+});
