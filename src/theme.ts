@@ -36,6 +36,3 @@ export const MIN_TOUCH_TARGET_DP = 48;
 export const MAX_FONT_SCALE = 2;
 /** For text that is already large, or that labels a graphic of fixed size. */
 export const MAX_DISPLAY_FONT_SCALE = 1.3;
-
-/** Up to this window height, a full instrument panel and a field do not fit above the keyboard. */
-export const MAX_SHORT_SCREEN_HEIGHT_DP = 700;

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { IDLE_TIMER, isStarted, type TimerState } from '@/domain/timer';
 import type { Services } from '@/services/types';
 
+import { CameraControlsProvider } from './CameraControlsContext';
 import { DrawLogProvider } from './DrawLogContext';
 import { ServicesContext } from './ServicesContext';
 import { SettingsProvider } from './SettingsContext';
@@ -24,7 +25,9 @@ export function AppProviders({ services, initialTimer, children }: PropsWithChil
     <ServicesContext value={services}>
       <SettingsProvider>
         <DrawLogProvider>
-          <TimerProvider initialTimer={initialTimer}>{children}</TimerProvider>
+          <TimerProvider initialTimer={initialTimer}>
+            <CameraControlsProvider>{children}</CameraControlsProvider>
+          </TimerProvider>
         </DrawLogProvider>
       </SettingsProvider>
     </ServicesContext>

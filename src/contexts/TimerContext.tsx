@@ -1,8 +1,8 @@
-import { createContext, useEffect, useRef, useState, type PropsWithChildren } from 'react';
-import { AppState } from 'react-native';
+import { createContext, useRef, useState, type PropsWithChildren } from 'react';
 
 import {
   acceptClockDrift,
+  acceptNegativeClockDrift,
   beginStartCapture,
   cancelStartCapture,
   detectInterruption,
@@ -19,9 +19,9 @@ import {
 import type { Clock } from '@/services/types';
 import { showToast } from '@/utils/showToast';
 
-import { CameraControlsProvider } from './CameraControlsContext';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
+import { useAppStateListener } from './useAppStateListener';
 import { useRequiredContext } from './useRequiredContext';
 
 /** The reason why a running draw needs the user's decision before it can be stopped. */
@@ -61,17 +61,6 @@ export function TimerProvider({ initialTimer, children }: Props) {
   // Lets a second event that arrives before the next render see the result of the first.
   const latestTimerRef = useRef(initialTimer);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') return;
-      const interruption = detectInterruption(latestTimerRef.current, sampleClock(clock));
-      // Once the new uptime exceeds the old one, a known reboot would be detected as drift.
-      if (interruption)
-        setPrompt((current) => (current?.kind === 'reboot' ? current : interruption));
-    });
-    return () => subscription.remove();
-  }, [clock]);
-
   /** Applies and persists `transition`. Returns whether it changed the state. */
   function applyTransition(transition: (current: TimerState) => TimerState): boolean {
     const nextTimer = transition(latestTimerRef.current);
@@ -84,6 +73,15 @@ export function TimerProvider({ initialTimer, children }: Props) {
     });
     return true;
   }
+
+  useAppStateListener((appState) => {
+    const clockSample = sampleClock(clock);
+    applyTransition((current) => acceptNegativeClockDrift(current, clockSample));
+
+    // Once the new uptime exceeds the old one, a known reboot would be detected as drift.
+    if (appState !== 'active' || prompt?.kind === 'reboot') return;
+    setPrompt(detectInterruption(latestTimerRef.current, clockSample) ?? prompt);
+  });
 
   const value: TimerContextValue = {
     timer,
@@ -106,9 +104,7 @@ export function TimerProvider({ initialTimer, children }: Props) {
     },
 
     resumeDraw() {
-      if (prompt?.kind === 'clockDrift') {
-        applyTransition((current) => acceptClockDrift(current, sampleClock(clock)));
-      }
+      applyTransition((current) => acceptClockDrift(current, sampleClock(clock)));
       setPrompt(null);
     },
 
@@ -117,11 +113,7 @@ export function TimerProvider({ initialTimer, children }: Props) {
       setPrompt(null);
     },
   };
-  return (
-    <TimerContext value={value}>
-      <CameraControlsProvider>{children}</CameraControlsProvider>
-    </TimerContext>
-  );
+  return <TimerContext value={value}>{children}</TimerContext>;
 }
 
 export function useTimer(): TimerContextValue {

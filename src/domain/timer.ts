@@ -60,6 +60,10 @@ function getClockOffsetMs({ wallTimeMs, monotonicMs }: ClockSample): number {
   return wallTimeMs - monotonicMs;
 }
 
+function getClockDriftMs(timer: RunningTimer, sample: ClockSample): number {
+  return getClockOffsetMs(sample) - timer.clockOffsetMs;
+}
+
 export function isStarted(timer: TimerState): timer is StartedTimer {
   return timer.status !== 'idle' && timer.status !== 'capturingStart';
 }
@@ -144,11 +148,18 @@ export function detectInterruption(timer: TimerState, sample: ClockSample): Inte
   if (timer.status !== 'running') return null;
   if (sample.monotonicMs < timer.startedAtMonotonic) return { kind: 'reboot' };
 
-  const driftMs = getClockOffsetMs(sample) - timer.clockOffsetMs;
+  const driftMs = getClockDriftMs(timer, sample);
   return driftMs > MAX_CLOCK_DRIFT_MS ? { kind: 'clockDrift', driftMs } : null;
 }
 
 /** Attributes the drift so far to a wall-clock change, so that it is not reported again. */
 export function acceptClockDrift(timer: TimerState, sample: ClockSample): TimerState {
   return timer.status === 'running' ? { ...timer, clockOffsetMs: getClockOffsetMs(sample) } : timer;
+}
+
+/** A wall clock that was set back would otherwise mask the drift of a later suspend. */
+export function acceptNegativeClockDrift(timer: TimerState, sample: ClockSample): TimerState {
+  const isSetBack =
+    timer.status === 'running' && getClockDriftMs(timer, sample) < -MAX_CLOCK_DRIFT_MS;
+  return isSetBack ? acceptClockDrift(timer, sample) : timer;
 }

@@ -40,6 +40,15 @@ test('20 s of sleep opens the interruption sheet, which names them', async () =>
   expect(screen.getByText('20 s may be missing')).toBeVisible();
 });
 
+test('setting the clock back does not mask a later sleep', async () => {
+  const { clock } = await renderRunningDraw();
+  await runInBackground(() => clock.shiftWallTime(-3_600_000));
+
+  await runInBackground(() => clock.shiftWallTime(20_000));
+
+  expect(screen.getByText('20 s may be missing')).toBeVisible();
+});
+
 test('sleep while the app was killed is detected at launch', async () => {
   const services = await renderRunningDraw();
   services.clock.shiftWallTime(20_000);

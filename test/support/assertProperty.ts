@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Checks `property` on a fixed seed, so that every run sees the same cases. */
 export function assertProperty(property, parameters = {}) {

@@ -10,10 +10,10 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { ScrollContent } from '@/components/ScrollContent';
 import { TextField } from '@/components/TextField';
 import { useTimer } from '@/contexts/TimerContext';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { ScreenProps } from '@/routes/types';
 import { formatGallons } from '@/utils/formatNumbers';
 
-import { useIsShortScreen } from '../useIsShortScreen';
 import { CaptureNotice } from './CaptureNotice';
 import { CaptureViewfinder } from './CaptureViewfinder';
 import { TorchButton } from './TorchButton';

@@ -16,6 +16,7 @@ import { ModeSelector } from './ModeSelector';
 import { NextDrawShortcuts } from './NextDrawShortcuts';
 import { RecentDraws } from './RecentDraws';
 import { useModeSelection } from './useModeSelection';
+import { DrawLimitNotice } from '../draws/DrawLimitNotice';
 
 type Props = Pick<ScreenProps<'Meter'>, 'navigation'>;
 
@@ -44,6 +45,7 @@ export function IdleMeter({ navigation }: Props) {
         />
         <ModeSelector selectedMode={settings.mode} onSelect={selectMode} />
       </View>
+      <DrawLimitNotice />
       {!settings.helpSeen && <HelpCard onPress={() => navigation.navigate('Help')} />}
       <RecentDraws
         onOpenDraw={(drawId) => navigation.navigate('DrawDetail', { drawId })}

@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import type { RunningTimer } from '@/domain/timer';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
-import { useIsShortScreen } from '../useIsShortScreen';
 import { LiveViewfinder } from './LiveViewfinder';
 import { MeterPanel } from './MeterPanel';
 

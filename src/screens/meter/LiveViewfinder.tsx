@@ -5,9 +5,8 @@ import { Viewfinder } from '@/components/Viewfinder';
 import { roundGpm } from '@/domain/flowRate';
 import { estimateLiveGpm } from '@/domain/recognition';
 import type { RunningTimer } from '@/domain/timer';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useTotalRecognition } from '@/hooks/useTotalRecognition';
-
-import { useIsShortScreen } from '../useIsShortScreen';
 
 type Props = {
   timer: RunningTimer;

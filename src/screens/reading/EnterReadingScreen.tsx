@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -18,9 +17,9 @@ import { useSettings } from '@/contexts/SettingsContext';
 import { useTimer } from '@/contexts/TimerContext';
 import { createDrawDetails } from '@/domain/draw';
 import { getFinalElapsedMs, type StoppedTimer } from '@/domain/timer';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useWriteAttempt } from '@/hooks/useWriteAttempt';
 import type { ScreenProps } from '@/routes/types';
-import { MAX_SHORT_SCREEN_HEIGHT_DP } from '@/theme';
 
 import { CameraTotalFields } from './CameraTotalFields';
 import { DiscardDrawGuard } from './DiscardDrawGuard';
@@ -42,7 +41,7 @@ export function EnterReadingScreen({ navigation }: ScreenProps<'EnterReading'>) 
   const { resetTimer } = useTimer();
   const { selectedTags, selectTags } = useSettings();
   const { draws, sites, addSite, saveDraw } = useDrawLog();
-  const isShortScreen = useWindowDimensions().height <= MAX_SHORT_SCREEN_HEIGHT_DP;
+  const isShortScreen = useIsShortScreen();
   const { attemptWrite, errorMessage } = useWriteAttempt({
     success: 'Draw saved',
     failure: "Couldn't save draw",

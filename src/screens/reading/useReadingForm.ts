@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { AppState } from 'react-native';
 
 import { useTimer } from '@/contexts/TimerContext';
+import { useAppStateListener } from '@/contexts/useAppStateListener';
 import { validateElapsedMs } from '@/domain/measurement';
 import { getFinalElapsedMs, type ReadingDraft, type StoppedTimer } from '@/domain/timer';
 import { getErrorMessage } from '@/domain/validation';
@@ -22,12 +22,9 @@ export function useReadingForm(timer: StoppedTimer) {
 
   // The system kills an app only after it leaves the foreground, by which time the pump may have
   // reset. Storing the draft then keeps the typed reading.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') saveDraft(getValues());
-    });
-    return () => subscription.remove();
-  }, [getValues, saveDraft]);
+  useAppStateListener((appState) => {
+    if (appState !== 'active') saveDraft(getValues());
+  });
 
   useEffect(() => {
     if (timer.draft) void trigger();

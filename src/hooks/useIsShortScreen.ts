@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_SHORT_SCREEN_HEIGHT_DP } from '@/theme';
+/** Up to this window height, a full instrument panel and a field do not fit above the keyboard. */
+const MAX_SHORT_SCREEN_HEIGHT_DP = 700;
 
 export function useIsShortScreen(): boolean {
   return useWindowDimensions().height <= MAX_SHORT_SCREEN_HEIGHT_DP;
