@@ -34,6 +34,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'bench', testDir: 'bench/app', workers: 1, timeout: 900_000 },
   ],
   webServer: previewUrl
     ? undefined

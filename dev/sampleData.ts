@@ -140,4 +140,5 @@ export function seedManySites(drawStore: DrawStore, nowMs: number): void {
     nowMs,
     createFullLogResults('Kerosene'),
   );
+  drawStore.saveSettings({ ...drawStore.getSettings(), limitNoticeSeen: true });
 }
