@@ -12,8 +12,11 @@ export type Convolution = {
   weightBlocks: WeightBlock[];
 };
 
-/** The weights of BLOCK_SIZE output channels, indexed by patch element and then by channel. */
-type WeightBlock = number[][];
+type ChannelIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11 | 12 | 13 | 14 | 15;
+/** The weights from one input to BLOCK_SIZE output channels. */
+type WeightRow = Record<`channel${ChannelIndex}`, number>;
+/** One row for each element of a patch, ordered by kernel y, kernel x and input channel. */
+type WeightBlock = WeightRow[];
 
 /** The first `length` entries are the nonzero inputs under the kernel and their patch indexes. */
 type SparsePatch = { length: number; indexes: number[]; values: number[] };
@@ -29,7 +32,10 @@ export function createWeightBlocks(channelWeights: number[][]): WeightBlock[] {
   }
   return Array.from({ length: channelWeights.length / BLOCK_SIZE }, (_, blockIndex) => {
     const channels = channelWeights.slice(blockIndex * BLOCK_SIZE, (blockIndex + 1) * BLOCK_SIZE);
-    return channels[0]!.map((_, patchIndex) => channels.map((weights) => weights[patchIndex]!));
+    return channels[0]!.map((_, patchIndex) => {
+      const entries = channels.map((weights, index) => [`channel${index}`, weights[patchIndex]]);
+      return Object.fromEntries(entries) as WeightRow;
+    });
   });
 }
 
@@ -103,22 +109,22 @@ function accumulateBlock(patch: SparsePatch, block: WeightBlock, output: Float32
   for (let entryIndex = 0; entryIndex < length; entryIndex++) {
     const value = values[entryIndex]!;
     const weights = block[indexes[entryIndex]!]!;
-    sum0 += value * weights[0]!;
-    sum1 += value * weights[1]!;
-    sum2 += value * weights[2]!;
-    sum3 += value * weights[3]!;
-    sum4 += value * weights[4]!;
-    sum5 += value * weights[5]!;
-    sum6 += value * weights[6]!;
-    sum7 += value * weights[7]!;
-    sum8 += value * weights[8]!;
-    sum9 += value * weights[9]!;
-    sum10 += value * weights[10]!;
-    sum11 += value * weights[11]!;
-    sum12 += value * weights[12]!;
-    sum13 += value * weights[13]!;
-    sum14 += value * weights[14]!;
-    sum15 += value * weights[15]!;
+    sum0 += value * weights.channel0;
+    sum1 += value * weights.channel1;
+    sum2 += value * weights.channel2;
+    sum3 += value * weights.channel3;
+    sum4 += value * weights.channel4;
+    sum5 += value * weights.channel5;
+    sum6 += value * weights.channel6;
+    sum7 += value * weights.channel7;
+    sum8 += value * weights.channel8;
+    sum9 += value * weights.channel9;
+    sum10 += value * weights.channel10;
+    sum11 += value * weights.channel11;
+    sum12 += value * weights.channel12;
+    sum13 += value * weights.channel13;
+    sum14 += value * weights.channel14;
+    sum15 += value * weights.channel15;
   }
   output[offset + 0]! += sum0;
   output[offset + 1]! += sum1;

@@ -1,13 +1,12 @@
 import type { GrayscaleFrame, RecognizedTotal, TotalReader } from '@/services/types';
 
-import { findRowPoints, parseColumns } from './columns';
 import { decodeTexts, type TextProbabilities } from './decodeTexts';
 import { type Layer, loadLayers } from './loadLayers';
-import { runNetwork } from './network';
-import { normalizeInput } from './normalizeInput';
+import { DECIMAL_MARK } from './networkFormat';
+import { parseTotal } from './parseTotal';
+import { findRowPoints, predictColumns } from './predictColumns';
 import { createFrameRegion, fitRowRegion } from './region';
-import { resampleRegion } from './resampleRegion';
-import { selectTotal } from './selectTotal';
+import { type Reading, selectReading } from './selectReading';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 const MIN_FRAME_WIDTH = 48;
@@ -15,20 +14,17 @@ const MIN_FRAME_HEIGHT = 16;
 
 /** The zoom of each pass after the first, as the ratio of digit height to input height. */
 const DIGIT_HEIGHT_RATIOS = [0.72, 0.64, 0.8];
-/** A total with this confidence is returned without further passes. */
+/** A reading with this confidence needs no further pass. */
 const CONCLUSIVE_CONFIDENCE = 0.98;
-/** A total below this confidence after the last pass is discarded. */
-const MIN_CONFIDENCE = 0.8;
 
 /** Creates the seven-segment display reader. Its weights are decoded on the first read. */
 export function createTotalReader(): TotalReader {
-  let layers: Layer[] | undefined;
+  let layers: Promise<Layer[]> | undefined;
   return {
     async read(frame) {
       if (!isValidFrame(frame)) return null;
-      await yieldToEventLoop();
       layers ??= loadLayers();
-      return readTotal(layers, frame);
+      return readTotal(await layers, frame);
     },
   };
 }
@@ -44,18 +40,21 @@ async function readTotal(layers: Layer[], frame: GrayscaleFrame): Promise<Recogn
   const passes: TextProbabilities[] = [];
   let region = createFrameRegion(frame);
   for (let passIndex = 0; ; passIndex++) {
-    const input = normalizeInput(resampleRegion(frame, region));
-    const columns = parseColumns(await runNetwork(layers, input), region);
+    await yieldToEventLoop();
+    const columns = await predictColumns(layers, frame, region);
     passes.push(decodeTexts(columns.map(({ probabilities }) => probabilities)));
-
-    const total = selectTotal(passes);
-    const nextDigitHeightRatio = DIGIT_HEIGHT_RATIOS[passIndex];
-    const isLastPass = nextDigitHeightRatio === undefined;
-    const requiredConfidence = isLastPass ? MIN_CONFIDENCE : CONCLUSIVE_CONFIDENCE;
-    if (total && total.confidence >= requiredConfidence) return total;
-
+    const reading = selectReading(passes);
     const rowPoints = findRowPoints(columns);
-    if (isLastPass || rowPoints.length === 0) return null;
+
+    const nextDigitHeightRatio = DIGIT_HEIGHT_RATIOS[passIndex];
+    if (isConclusive(reading, passIndex) || rowPoints.length === 0 || !nextDigitHeightRatio) {
+      return parseTotal(reading, rowPoints, frame.width);
+    }
     region = fitRowRegion(frame, rowPoints, nextDigitHeightRatio);
   }
+}
+
+/** The first pass can miss a tiny decimal mark, so a text without one always gets a zoomed pass. */
+function isConclusive({ text, confidence }: Reading, passIndex: number): boolean {
+  return confidence >= CONCLUSIVE_CONFIDENCE && (passIndex > 0 || text.includes(DECIMAL_MARK));
 }

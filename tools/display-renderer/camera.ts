@@ -30,7 +30,7 @@ export function sampleCameraSettings(
   highlightLevel: number,
   contrast: number,
 ): CameraSettings {
-  const maxGain = random.sampleUniform(0.85, 1.12) / highlightLevel;
+  const maxGain = random.sampleUniform(0.85, 1.15) / highlightLevel;
   const gain = Math.min(random.sampleLogUniform(0.65, 1.5), maxGain);
   const isSharpened = random.sampleBoolean(0.35);
   return {

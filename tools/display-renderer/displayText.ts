@@ -2,7 +2,7 @@ import type { Random } from './random';
 
 /** Repeated elements are sampled more often. */
 const DECIMAL_COUNTS = [0, 0, 1, 1, 1, 2, 2, 2, 2, 2, 2, 2, 2, 2, 2, 2, 2, 3, 3, 4];
-const INTEGER_DIGIT_COUNTS = [1, 1, 2, 2, 2, 3, 3, 4, 4, 5, 6];
+const INTEGER_DIGIT_COUNTS = [1, 1, 2, 2, 2, 2, 2, 3, 3, 3, 4, 4, 4, 5, 6];
 const GALLONS_INTEGER_DIGIT_COUNTS = [1, 1, 1, 1, 2, 2, 3];
 const GALLONS_DECIMAL_COUNT = 3;
 const MIN_DIGIT_COUNT = 3;

@@ -56,6 +56,17 @@ export function drawGlare(random: Random, context: SKRSContext2D): void {
   context.restore();
 }
 
+/** The shadow of a canopy or a hose: a band with sharp edges at any angle. */
+export function drawCastShadow(random: Random, context: SKRSContext2D): void {
+  const { width, height } = context.canvas;
+  context.save();
+  context.translate(...samplePosition(random, context));
+  context.rotate(random.sampleUniform(0, FULL_TURN));
+  context.fillStyle = formatGray(0, random.sampleUniform(0.15, 0.65));
+  context.fillRect(-width, 0, 2 * width, height * random.sampleLogUniform(0.2, 4));
+  context.restore();
+}
+
 /** Dirt and raindrops on the glass, with levels spread by `contrast` about `meanLevel`. */
 export function drawSpecks(
   random: Random,

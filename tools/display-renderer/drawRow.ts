@@ -1,8 +1,7 @@
-import { sampleDigits, sampleDisplayText } from './displayText';
 import { type Point, transformPolygon } from './geometry';
 import type { Palette } from './palette';
 import type { Random } from './random';
-import { type Cell, getLitPolygons, layOutRow, type Row } from './rowLayout';
+import { type Cell, getLitPolygons, type Row } from './rowLayout';
 import { fillPolygons, measureDigitHeight, type Surface } from './surface';
 
 const ALL_SEGMENTS_DIGIT = 8;
@@ -62,7 +61,7 @@ function drawSuperimposedDigits(random: Random, surface: Surface, cell: Cell, le
   const digitStep = random.sampleBoolean(0.5) ? 1 : random.sampleInteger(2, 9);
   for (let layerIndex = 0; layerIndex < layerCount; layerIndex++) {
     const digit = (cell.digit! + layerIndex * digitStep) % 10;
-    const opacity = random.sampleUniform(0.7, 1.3) / layerCount;
+    const opacity = random.sampleUniform(0.6, 1.6) / layerCount;
     fillPolygons(surface, cell.getDigitPolygons(digit), level, opacity);
   }
 }
@@ -86,49 +85,5 @@ function drawSmearedDigit(random: Random, surface: Surface, cell: Cell, level: n
     const offset: Point = isVertical ? [0, distance] : [distance, 0];
     const polygons = getLitPolygons(cell).map((polygon) => transformPolygon(polygon, offset));
     fillPolygons(surface, polygons, level, layerOpacity);
-  }
-}
-
-/** Draws digits that must be ignored: the rows above and below, and a price list to the right. */
-export function drawNeighboringRows(
-  random: Random,
-  surface: Surface,
-  row: Row,
-  level: number,
-): void {
-  function drawText(text: string, getOrigin: (textWidth: number) => Point, scale: number): void {
-    const { cells, litBounds } = layOutRow(text, row.style);
-    const origin = getOrigin(litBounds.right * scale);
-    const polygons = cells.flatMap(getLitPolygons);
-    fillPolygons(
-      surface,
-      polygons.map((polygon) => transformPolygon(polygon, origin, scale)),
-      level,
-    );
-  }
-
-  for (const side of ['above', 'below']) {
-    const hasRow = random.sampleBoolean(0.16);
-    if (!hasRow) continue;
-    const scale = random.sampleUniform(0.6, 1.1);
-    const rowGap = random.sampleUniform(0.15, 0.55);
-    const top = side === 'above' ? -rowGap - scale : 1 + rowGap;
-    // A neighbour that is mostly in the frame would make the label ambiguous.
-    const [, centerY] = surface.project([row.litBounds.right / 2, top + scale / 2]);
-    if (centerY > 0 && centerY < surface.context.canvas.height) continue;
-    drawText(sampleDisplayText(random), (width) => [row.litBounds.right - width, top], scale);
-  }
-
-  const hasPriceList = random.sampleBoolean(0.1);
-  if (hasPriceList) {
-    const scale = random.sampleUniform(0.3, 0.55);
-    const left = row.litBounds.right + random.sampleUniform(0.25, 0.9);
-    const linePitch = scale * random.sampleUniform(1.12, 1.4);
-    const firstTop = random.sampleUniform(-0.6, 0);
-    const lineCount = random.sampleInteger(2, 4);
-    for (let lineIndex = 0; lineIndex < lineCount; lineIndex++) {
-      const price = `${sampleDigits(random, 1)}.${sampleDigits(random, 3)}`;
-      drawText(price, () => [left, firstTop + lineIndex * linePitch], scale);
-    }
   }
 }

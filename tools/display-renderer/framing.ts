@@ -21,7 +21,10 @@ export function sampleFraming(random: Random, row: Row, frameSize: Size): Projec
   const rowWidth = bounds.right - bounds.left;
   const rowHeight = bounds.bottom - bounds.top;
 
-  const preferredScale = frameSize.height * random.sampleUniform(0.32, 0.9);
+  const isDistant = random.sampleBoolean(0.18);
+  const preferredScale =
+    frameSize.height *
+    (isDistant ? random.sampleUniform(0.3, 0.5) : random.sampleUniform(0.45, 0.9));
   const minScale = (frameSize.width * MIN_PITCH_TO_FRAME_WIDTH_RATIO) / row.pitch;
   const maxFillRatio = random.sampleUniform(0.8, 0.98);
   const maxScale =

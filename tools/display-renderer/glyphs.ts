@@ -34,6 +34,8 @@ export function sampleGlyphStyle(random: Random) {
     hasTaillessNine: random.sampleBoolean(0.28),
     hasTaillessSix: random.sampleBoolean(0.12),
     markSize: Math.max(0.06, stroke * random.sampleUniform(0.7, 1.4)),
+    /** The position of the mark in the free space between two digits, from 0 to 1. */
+    markPosition: random.sampleUniform(0.2, 0.8),
     markRoundness: random.sampleElement([0, 0.4, 1]),
     markDescent: random.sampleBoolean(0.3) ? random.sampleUniform(0, 0.12) : 0,
     commaLength: random.sampleBoolean(0.4) ? random.sampleUniform(0.08, 0.22) : 0,

@@ -30,7 +30,7 @@ export function addReflection(
   const reflection = applyBoxBlur(readLevels(context), blurRadius).values;
   const texture = createValueNoise(random, image, random.sampleLogUniform(0.05, 0.6));
   const textureDepth = random.sampleLogUniform(0.08, 0.9);
-  const strength = Math.min(1, digitContrast * random.sampleLogUniform(0.4, 5));
+  const strength = Math.min(1.5, digitContrast * random.sampleLogUniform(0.5, 6));
   for (let index = 0; index < image.values.length; index++) {
     image.values[index]! += strength * reflection[index]! * (1 + textureDepth * texture[index]!);
   }

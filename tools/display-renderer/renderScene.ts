@@ -3,8 +3,9 @@ import type { GrayscaleFrame } from '@/services/types';
 
 import { captureFrame, sampleCameraSettings } from './camera';
 import { drawBezel } from './drawBezel';
-import { drawGlare, drawScratches, drawSpecks } from './drawClutter';
-import { drawNeighboringRows, drawRow } from './drawRow';
+import { drawCastShadow, drawGlare, drawScratches, drawSpecks } from './drawClutter';
+import { drawDistractors } from './drawDistractors';
+import { drawRow } from './drawRow';
 import { sampleCutFraming, sampleFraming } from './framing';
 import type { Polygon, Size } from './geometry';
 import { sampleGlyphStyle } from './glyphs';
@@ -40,7 +41,7 @@ export function renderScene(random: Random, options: SceneOptions): LabeledFrame
   const surface = { context: createContext(frameSize, palette.bezelLevel), project };
   const windowOutline = drawBezel(random, surface, row, palette);
   if (!isBlank) {
-    drawNeighboringRows(random, surface, row, palette.segmentLevel);
+    drawDistractors(random, surface, row, palette.segmentLevel);
     drawRow(random, surface, row, palette, changingDigitCount);
   }
   return {
@@ -54,7 +55,7 @@ function sampleRow(random: Random, text: string): Row {
   // The mark may touch the digits beside it, but most of it stays visible.
   const minMarkSpacing = Math.max(
     0,
-    style.markSize * random.sampleUniform(0.9, 1.4) - style.spacing,
+    style.markSize * random.sampleUniform(0.7, 1.3) - style.spacing,
   );
   const hasWideMarkGap = random.sampleBoolean(0.12);
   const hasSmallFraction = random.sampleBoolean(0.03);
@@ -72,12 +73,14 @@ function photographSurface(
   { segmentLevel, windowLevel }: Palette,
 ): GrayscaleFrame {
   const contrast = Math.abs(segmentLevel - windowLevel);
+  const hasCastShadow = random.sampleBoolean(0.12);
   const hasSpecks = random.sampleBoolean(0.3);
   const hasScratches = random.sampleBoolean(0.2);
   const glareCount = random.sampleBoolean(0.3) ? random.sampleInteger(1, 3) : 0;
   const hasBloom = segmentLevel > windowLevel && random.sampleBoolean(0.5);
   const hasReflection = random.sampleBoolean(0.68);
 
+  if (hasCastShadow) drawCastShadow(random, context);
   if (hasSpecks) drawSpecks(random, context, windowLevel, contrast);
   if (hasScratches) drawScratches(random, context);
   for (let glareIndex = 0; glareIndex < glareCount; glareIndex++) drawGlare(random, context);

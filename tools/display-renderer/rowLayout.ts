@@ -41,13 +41,12 @@ export function layOutRow(text: string, style: GlyphStyle, options: RowOptions =
     const right = left + style.width * scale;
     const hasDecimalMark = fractionPart !== '' && digitIndex === integerPart.length - 1;
     const gap = style.spacing * scale + (hasDecimalMark ? markSpacing : 0);
+    const markX = right + style.markSize / 2 + (gap - style.markSize) * style.markPosition;
     cells.push({
       digit: digits[digitIndex] ?? null,
       hasDecimalMark,
       centerX: (left + right) / 2,
-      markPolygons: decimalMark.map((polygon) =>
-        applyShear(transformPolygon(polygon, [right + gap / 2, 0])),
-      ),
+      markPolygons: decimalMark.map((polygon) => applyShear(transformPolygon(polygon, [markX, 0]))),
       getDigitPolygons: (digit) =>
         getLitSegments(digit, style).map((name) =>
           applyShear(transformPolygon(segments[name], [left, 1 - scale], scale)),

@@ -43,7 +43,7 @@ def calculate_loss(outputs: Tensor, batch: Batch, step_index: int) -> tuple[Tens
 
 def calculate_geometry_loss(predicted_geometry: Tensor, batch: Batch) -> Tensor:
     """Score the column of each symbol and its two neighbours, where CTC may also emit it."""
-    sample_indexes, column_indexes = batch.column_classes.nonzero().split(1, dim=1)
+    sample_indexes, column_indexes = torch.split(batch.column_classes.nonzero(), 1, dim=1)
     last_column_index = predicted_geometry.shape[1] - 1
     neighbor_indexes = (column_indexes + torch.tensor([-1, 0, 1])).clamp(0, last_column_index)
     predicted = predicted_geometry[sample_indexes, neighbor_indexes]

@@ -15,10 +15,10 @@ export function renderTrainingFrame(random: Random): LabeledFrame {
 
   const isRunning = random.sampleBoolean(0.07);
   if (isRunning) {
-    const hasTwoDecimals = random.sampleBoolean(0.2);
+    const hasTwoDecimals = random.sampleBoolean(0.08);
     const gallonsText = sampleGallonsText(random);
     const text = hasTwoDecimals ? gallonsText.slice(0, -1) : gallonsText;
-    const changingDigitCount = random.sampleElement([1, 2, 2, 2]);
+    const changingDigitCount = hasTwoDecimals ? 2 : random.sampleElement([1, 2, 2, 2]);
     return renderScene(random, { text, frameSize, changingDigitCount });
   }
 

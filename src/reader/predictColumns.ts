@@ -1,6 +1,12 @@
+import type { GrayscaleFrame } from '@/services/types';
+
 import { calculateSum } from './arithmetic';
+import type { Layer } from './loadLayers';
+import { runNetwork } from './network';
 import { BLANK, SYMBOLS, type Tensor } from './networkFormat';
+import { normalizeInput } from './normalizeInput';
 import type { Region, RowPoint } from './region';
+import { resampleRegion } from './resampleRegion';
 
 /** The network's prediction for one vertical strip of a region. */
 export type Column = {
@@ -12,8 +18,18 @@ export type Column = {
 
 const MAX_BLANK_PROBABILITY_IN_ROW = 0.7;
 
+/** Runs one pass over `region`. */
+export async function predictColumns(
+  layers: Layer[],
+  frame: GrayscaleFrame,
+  region: Region,
+): Promise<Column[]> {
+  const input = normalizeInput(resampleRegion(frame, region));
+  return parseColumns(await runNetwork(layers, input), region);
+}
+
 /** Converts the network's `output` for `region` to probabilities and frame coordinates. */
-export function parseColumns(output: Tensor, region: Region): Column[] {
+function parseColumns(output: Tensor, region: Region): Column[] {
   const { width: columnCount, channelCount, values } = output;
   return Array.from({ length: columnCount }, (_, columnIndex) => {
     const channels = [
