@@ -17,6 +17,7 @@ import type { Services } from '@/services/types';
 import { colors } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
+SplashScreen.setOptions({ fade: true });
 
 type Props = { createServices: () => Promise<Services> };
 

@@ -38,11 +38,11 @@ export function FlowRateBar({ gpm }: Props) {
   const displayedGpm = roundGpm(gpm);
   return (
     <View aria-hidden className="mt-1.5 gap-0.5">
-      <View className="flex-row gap-[3px]">
+      <View className="h-3.5 flex-row gap-[3px]">
         {SEGMENTS.map(({ fromGpm, color }) => (
           <View
             key={fromGpm}
-            className="h-3.5 flex-1 rounded-sm"
+            className="flex-1 rounded-sm"
             style={{ backgroundColor: color, opacity: displayedGpm > fromGpm ? 1 : 0.16 }}
           />
         ))}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DeferredContent } from './DeferredContent';
 import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
 
 type Props = PropsWithChildren<{
@@ -10,13 +11,16 @@ type Props = PropsWithChildren<{
   footer?: ReactNode;
 }>;
 
+/** A push transition cannot begin until the first render ends, so `children` mount during it. */
 export function ScreenLayout({ header, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingContainer>
       <View className="flex-1 bg-screen" style={{ paddingBottom: insets.bottom }}>
         {header}
-        <View className="flex-1">{children}</View>
+        <View className="flex-1">
+          <DeferredContent>{children}</DeferredContent>
+        </View>
         {footer && <View className="gap-2 border-t border-border px-4 py-2.5">{footer}</View>}
       </View>
     </KeyboardAvoidingContainer>

@@ -10,7 +10,11 @@ jest.mock('react-native-reanimated', () => ({
   measure: () => ({ pageX: 0 }),
 }));
 jest.mock('expo-keep-awake', () => jest.requireActual('../fakes/fakeKeepAwake'));
-jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-splash-screen', () => ({
+  preventAutoHideAsync: jest.fn(),
+  setOptions: jest.fn(),
+  hide: jest.fn(),
+}));
 
 beforeEach(() => {
   jest.clearAllMocks();

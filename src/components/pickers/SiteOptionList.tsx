@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 import { filterBySiteName, UNASSIGNED_SITE, type Site } from '@/domain/site';
 
 import { AppText } from '../AppText';
+import { LIST_PROPS } from '../listProps';
 import { OptionRow } from '../OptionRow';
 import { SearchField } from '../SearchField';
 
@@ -28,10 +29,9 @@ export function SiteOptionList({ sites, selectedSiteId, onSelect }: Props) {
         </View>
       )}
       <FlatList
+        {...LIST_PROPS}
         data={options}
         keyExtractor={(site) => String(site.id)}
-        keyboardShouldPersistTaps="handled"
-        windowSize={5}
         contentContainerClassName="gap-2 px-4 py-3"
         ListEmptyComponent={
           <AppText color="muted" className="py-6 text-center">

@@ -52,62 +52,64 @@ export function CameraCaptureScreen({ navigation }: ScreenProps<'CameraCapture'>
   }
 
   return (
-    <ScreenLayout
-      header={
-        <HeaderBar title={title} onClose={() => navigation.goBack()}>
-          {isViewfinderVisible && !capture.hasCameraFault && <TorchButton />}
-        </HeaderBar>
-      }
-      footer={
-        <ButtonRow>
-          <ActionButton
-            label="Retake"
-            variant="secondary"
-            icon={RotateCcw}
-            onPress={capture.retakeTotal}
-          />
-          <ActionButton
-            label="Use"
-            icon={Check}
-            isDisabled={total === null}
-            onPress={() => total !== null && confirmTotal(total)}
-          />
-        </ButtonRow>
-      }
-    >
-      {isViewfinderVisible && (
-        <ScrollContent>
-          <CaptureViewfinder capture={capture} />
-          <CaptureNotice capture={capture} />
-        </ScrollContent>
-      )}
-      {/* Outside the scrolling area, so that the keyboard cannot cover the total. */}
-      <View className={isViewfinderVisible ? 'px-4 pb-3' : 'px-4 pt-2'}>
-        {isFieldVisible ? (
-          <TextField
-            autoFocus={isEdited}
-            label={
-              startTotal === null ? label : `${label} (start was ${formatGallons(startTotal)})`
-            }
-            aria-label={label}
-            variant="gallons"
-            placeholder="Gallons"
-            value={text}
-            errorMessage={capture.errorMessage}
-            onChangeText={editText}
-            onFocus={handleFieldFocus}
-            onBlur={() => setIsFieldFocused(false)}
-          />
-        ) : (
-          <TotalPanel
-            label={label}
-            total={capture.search.result}
-            isCompact={isShortScreen}
-            onEdit={() => editText(text)}
-          />
+    <>
+      <ScreenLayout
+        header={
+          <HeaderBar title={title} onClose={() => navigation.goBack()}>
+            {isViewfinderVisible && !capture.hasCameraFault && <TorchButton />}
+          </HeaderBar>
+        }
+        footer={
+          <ButtonRow>
+            <ActionButton
+              label="Retake"
+              variant="secondary"
+              icon={RotateCcw}
+              onPress={capture.retakeTotal}
+            />
+            <ActionButton
+              label="Use"
+              icon={Check}
+              isDisabled={total === null}
+              onPress={() => total !== null && confirmTotal(total)}
+            />
+          </ButtonRow>
+        }
+      >
+        {isViewfinderVisible && (
+          <ScrollContent>
+            <CaptureViewfinder capture={capture} />
+            <CaptureNotice capture={capture} />
+          </ScrollContent>
         )}
-      </View>
+        {/* Outside the scrolling area, so that the keyboard cannot cover the total. */}
+        <View className={isViewfinderVisible ? 'px-4 pb-3' : 'px-4 pt-2'}>
+          {isFieldVisible ? (
+            <TextField
+              autoFocus={isEdited}
+              label={
+                startTotal === null ? label : `${label} (start was ${formatGallons(startTotal)})`
+              }
+              aria-label={label}
+              variant="gallons"
+              placeholder="Gallons"
+              value={text}
+              errorMessage={capture.errorMessage}
+              onChangeText={editText}
+              onFocus={handleFieldFocus}
+              onBlur={() => setIsFieldFocused(false)}
+            />
+          ) : (
+            <TotalPanel
+              label={label}
+              total={capture.search.result}
+              isCompact={isShortScreen}
+              onEdit={() => editText(text)}
+            />
+          )}
+        </View>
+      </ScreenLayout>
       <DiscardDrawGuard status="capturingStop" />
-    </ScreenLayout>
+    </>
   );
 }

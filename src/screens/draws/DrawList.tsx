@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { LIST_PROPS } from '@/components/listProps';
 import { useDrawLog } from '@/contexts/DrawLogContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Draw } from '@/domain/draw';
@@ -60,12 +61,10 @@ export function DrawList({ draws, countLabel, header, emptyState, onOpenDraw }: 
   return (
     <>
       <FlatList
+        {...LIST_PROPS}
         data={items}
         keyExtractor={(item) => ('id' in item ? item.id : String(item.dayStartMs))}
         renderItem={renderItem}
-        windowSize={5}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow px-4 pb-2"
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}

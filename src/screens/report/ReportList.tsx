@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { LIST_PROPS } from '@/components/listProps';
 import { Notice } from '@/components/Notice';
 import type { FlowChange } from '@/domain/flowChange';
 import type { LikelyCause } from '@/domain/likelyCause';
@@ -66,15 +67,13 @@ export function ReportList({ report, grids, header, ...actions }: Props) {
 
   return (
     <SectionList
+      {...LIST_PROPS}
       stickySectionHeadersEnabled
       sections={sections.filter(({ data }) => data.length > 0)}
       renderItem={({ item }) => item}
       renderSectionHeader={({ section }) => (
         <View className="min-h-10 flex-row items-end gap-1 bg-screen pb-1.5">{section.header}</View>
       )}
-      initialNumToRender={7}
-      maxToRenderPerBatch={5}
-      windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
     />

@@ -2,12 +2,15 @@ import { isSameDay } from 'date-fns/isSameDay';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { useDrawLog } from '@/contexts/DrawLogContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Draw } from '@/domain/draw';
+import type { Site, UNASSIGNED_SITE } from '@/domain/site';
 import { colors } from '@/theme';
 import { formatShortDate } from '@/utils/formatDates';
 import { formatCount } from '@/utils/formatNumbers';
@@ -22,17 +25,16 @@ function formatActivity(draws: Draw[], nowMs: number): string {
 }
 
 type Props = {
-  name: string;
-  /** The site's draws, ordered newest first. */
-  draws: Draw[];
-  onPress: () => void;
-  /** Omitted for Unassigned, which cannot be renamed or deleted. */
-  onOpenActions?: () => void;
+  site: Site | typeof UNASSIGNED_SITE;
+  onOpenReport: (siteId: string | null) => void;
+  onOpenActions: (site: Site) => void;
 };
 
-export function SiteRow({ name, draws, onPress, onOpenActions }: Props) {
+export const SiteRow = memo(function SiteRow({ site, onOpenReport, onOpenActions }: Props) {
+  const { name } = site;
+  const draws = useDrawLog().draws.filter((draw) => draw.siteId === site.id);
   const activity = formatActivity(draws, useServices().clock.getWallTimeMs());
-  const Icon = onOpenActions ? MapPin : MapPinOff;
+  const Icon = site.id === null ? MapPinOff : MapPin;
 
   return (
     <View className="flex-row items-center rounded-xl border border-border bg-card pr-1">
@@ -40,7 +42,7 @@ export function SiteRow({ name, draws, onPress, onOpenActions }: Props) {
         role="button"
         aria-label={`${name}, ${activity}`}
         className="min-h-[70px] flex-1 flex-row items-center gap-3 p-2.5 active:opacity-70"
-        onPress={onPress}
+        onPress={() => onOpenReport(site.id)}
       >
         <View className="h-touch w-touch items-center justify-center rounded-lg bg-accentTint">
           <Icon size={22} color={colors.text} />
@@ -54,14 +56,14 @@ export function SiteRow({ name, draws, onPress, onOpenActions }: Props) {
           </AppText>
         </View>
       </Pressable>
-      {onOpenActions && (
+      {site.id !== null && (
         <IconButton
           label={`Options for ${name}`}
           icon={EllipsisVertical}
           color="muted"
-          onPress={onOpenActions}
+          onPress={() => onOpenActions(site)}
         />
       )}
     </View>
   );
-}
+});

@@ -1,13 +1,14 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { BottomSheet } from '@/components/BottomSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { HeaderBar } from '@/components/HeaderBar';
+import { LIST_PROPS } from '@/components/listProps';
 import { MIN_SEARCHABLE_SITE_COUNT } from '@/components/pickers/SiteOptionList';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { SearchField } from '@/components/SearchField';
@@ -35,10 +36,15 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
     showToast('success', 'Site added');
   }
 
-  function openActions(site: Site) {
+  const openReport = useCallback(
+    (siteId: string | null) => navigation.navigate('SiteReport', { siteId }),
+    [navigation],
+  );
+
+  const openActions = useCallback((site: Site) => {
     Keyboard.dismiss();
     setSelectedSite(site);
-  }
+  }, []);
 
   return (
     <ScreenLayout
@@ -51,19 +57,12 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
         </View>
       )}
       <FlatList
+        {...LIST_PROPS}
         data={filterBySiteName(rows, query, (site) => site.name)}
         keyExtractor={(site) => String(site.id)}
-        windowSize={5}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-2 px-4 py-3"
         renderItem={({ item: site }) => (
-          <SiteRow
-            name={site.name}
-            draws={draws.filter((draw) => draw.siteId === site.id)}
-            onPress={() => navigation.navigate('SiteReport', { siteId: site.id })}
-            onOpenActions={site.id === null ? undefined : () => openActions(site)}
-          />
+          <SiteRow site={site} onOpenReport={openReport} onOpenActions={openActions} />
         )}
         ListEmptyComponent={
           rows.length === 0 ? (

@@ -1,0 +1,9 @@
+/** Shared by the virtualised lists. Small batches keep the JS thread free for taps. */
+export const LIST_PROPS = {
+  initialNumToRender: 8,
+  maxToRenderPerBatch: 4,
+  updateCellsBatchingPeriod: 16,
+  windowSize: 5,
+  keyboardDismissMode: 'on-drag',
+  keyboardShouldPersistTaps: 'handled',
+} as const;

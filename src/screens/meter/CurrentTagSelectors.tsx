@@ -1,0 +1,18 @@
+import { DrawTagSelectors } from '@/components/pickers/DrawTagSelectors';
+import { useDrawLog } from '@/contexts/DrawLogContext';
+import { useSettings } from '@/contexts/SettingsContext';
+
+/** Selects the site, pump and grade of the draw in progress, or of the next draw. */
+export function CurrentTagSelectors() {
+  const { selectedTags, selectTags } = useSettings();
+  const { draws, sites, addSite } = useDrawLog();
+  return (
+    <DrawTagSelectors
+      tags={selectedTags}
+      sites={sites}
+      draws={draws}
+      onAddSite={addSite}
+      onChange={selectTags}
+    />
+  );
+}

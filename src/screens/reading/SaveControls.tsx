@@ -1,0 +1,45 @@
+import Check from 'lucide-react-native/icons/check';
+
+import { ActionButton } from '@/components/ActionButton';
+import { ButtonRow } from '@/components/ButtonRow';
+import { FieldError } from '@/components/FieldError';
+import { useDrawLog } from '@/contexts/DrawLogContext';
+import { useSettings } from '@/contexts/SettingsContext';
+import { useTimer } from '@/contexts/TimerContext';
+import { createDrawDetails } from '@/domain/draw';
+import { useWriteAttempt } from '@/hooks/useWriteAttempt';
+
+import type { ReadingForm } from './useReadingForm';
+
+type Props = { drawId: string; readingForm: ReadingForm };
+
+export function SaveControls({ drawId, readingForm: { form, measurement } }: Props) {
+  const { resetTimer } = useTimer();
+  const { selectedTags } = useSettings();
+  const { saveDraw } = useDrawLog();
+  const { attemptWrite, errorMessage } = useWriteAttempt({
+    success: 'Draw saved',
+    failure: "Couldn't save draw",
+  });
+
+  const submitForm = form.handleSubmit(({ noteText }) => {
+    if (!measurement) return;
+    const details = createDrawDetails(selectedTags, noteText);
+    if (attemptWrite(() => saveDraw(drawId, measurement, details))) resetTimer();
+  });
+
+  return (
+    <>
+      <FieldError message={errorMessage} />
+      <ButtonRow>
+        <ActionButton label="Discard" variant="secondary" onPress={resetTimer} />
+        <ActionButton
+          label="Save"
+          icon={Check}
+          isDisabled={!measurement}
+          onPress={() => void submitForm()}
+        />
+      </ButtonRow>
+    </>
+  );
+}
