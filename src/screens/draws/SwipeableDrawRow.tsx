@@ -6,7 +6,6 @@ import ReanimatedSwipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/components/AppText';
-import { DeferredContent } from '@/components/DeferredContent';
 import { DrawRow } from '@/components/DrawRow';
 import type { Draw } from '@/domain/draw';
 import { colors, MAX_DISPLAY_FONT_SCALE } from '@/theme';
@@ -70,30 +69,24 @@ export const SwipeableDrawRow = memo(function SwipeableDrawRow({
     );
   }
 
-  const row = (
-    <DrawRow
-      draw={draw}
-      siteName={siteName}
-      timeLabel={formatTime(draw.createdAt)}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={requestDelete}
-      onPress={() => !isSwiped && onOpen(draw.id)}
-    />
-  );
-
   return (
     <View className="pb-2">
-      <DeferredContent fallback={row}>
-        <ReanimatedSwipeable
-          ref={swipeableRef}
-          overshootRight={false}
-          renderRightActions={renderDeleteAction}
-          onSwipeableOpenStartDrag={handleDragStart}
-          onSwipeableClose={handleClose}
-        >
-          {row}
-        </ReanimatedSwipeable>
-      </DeferredContent>
+      <ReanimatedSwipeable
+        ref={swipeableRef}
+        overshootRight={false}
+        renderRightActions={renderDeleteAction}
+        onSwipeableOpenStartDrag={handleDragStart}
+        onSwipeableClose={handleClose}
+      >
+        <DrawRow
+          draw={draw}
+          siteName={siteName}
+          timeLabel={formatTime(draw.createdAt)}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={requestDelete}
+          onPress={() => !isSwiped && onOpen(draw.id)}
+        />
+      </ReanimatedSwipeable>
     </View>
   );
 });
