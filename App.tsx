@@ -7,6 +7,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ToastHost } from '@/components/ToastHost';
 import { AppProviders } from '@/contexts/AppProviders';
 import { FONT_SOURCES } from '@/fonts';
@@ -41,9 +42,11 @@ export function App({ createServices }: Props) {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.screen }}>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        <ErrorBoundary FallbackComponent={LoadErrorScreen} onError={SplashScreen.hide}>
-          <AppContent createServices={createServices} />
-        </ErrorBoundary>
+        <DoubleTapGuard>
+          <ErrorBoundary FallbackComponent={LoadErrorScreen} onError={SplashScreen.hide}>
+            <AppContent createServices={createServices} />
+          </ErrorBoundary>
+        </DoubleTapGuard>
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,9 +1,10 @@
-import type { Services } from '@/services/types';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
+import type { Services } from '@/services/types';
 
 import { App } from '../App';
+import { ignoreRetargetedClicks } from './ignoreRetargetedClicks';
 
 // Each module is loaded on its own platform only: both use APIs that the other platform lacks.
 async function createServices(): Promise<Services> {
@@ -15,4 +16,5 @@ async function createServices(): Promise<Services> {
   return createDeviceServices();
 }
 
+if (Platform.OS === 'web') ignoreRetargetedClicks();
 registerRootComponent(() => <App createServices={createServices} />);

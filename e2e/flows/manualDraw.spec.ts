@@ -65,3 +65,13 @@ test('a read-only database keeps the reading on screen', async ({ page }) => {
   await expect(page.getByText("Couldn't save draw")).toBeVisible();
   await expect(getTextField(page, 'Gallons on the pump')).toHaveValue('4.710');
 });
+
+test('a double click on Save does not press Start', async ({ page }) => {
+  await openPreview(page);
+  await timeDraw(page, 30_000);
+  await getTextField(page, 'Gallons on the pump').fill('4');
+
+  await getButton(page, 'Save').dblclick({ delay: 50 });
+
+  await expect(getButton(page, /8\.00 GPM/)).toHaveCount(1);
+});
