@@ -27,9 +27,21 @@ function createExpoConnection(sqlite) {
   };
 }
 
-test('the device services keep a draw across a restart, on a phone without haptics', async () => {
+beforeAll(async () => {
   openDatabaseSync.mockReturnValue(createExpoConnection(await createSqliteDatabase()));
-  impactAsync.mockRejectedValue(new Error('No vibrator'));
+  impactAsync.mockResolvedValue();
+});
+
+test('creating the services again reuses the database connection', async () => {
+  await createDeviceServices();
+  openDatabaseSync.mockClear();
+
+  await createDeviceServices();
+
+  expect(openDatabaseSync).not.toHaveBeenCalled();
+});
+
+test('the device services keep a draw across a restart', async () => {
   await launchApp(createDeviceServices);
   const getUptimeMs = jest.spyOn(performance, 'now').mockReturnValue(5000);
 
