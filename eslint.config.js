@@ -6,7 +6,7 @@ const typescriptEslint = require('typescript-eslint');
 const ALLOWED_IMPORTS = {
   domain: [],
   utils: ['domain'],
-  export: ['utils', 'domain', 'theme.ts', 'services/types.ts'],
+  export: ['utils', 'domain'],
   components: ['utils', 'domain', 'theme.ts', 'services/types.ts'],
   contexts: ['utils', 'domain', 'services/types.ts'],
   hooks: ['contexts', 'export', 'utils', 'domain', 'services/types.ts'],
@@ -14,7 +14,6 @@ const ALLOWED_IMPORTS = {
     'hooks',
     'contexts',
     'components',
-    'export',
     'utils',
     'domain',
     'theme.ts',
@@ -42,7 +41,7 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'output', 'android', 'ios', 'src/db/migrations']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'import/order': [

@@ -10,7 +10,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 /** Suites that load React Native. They run once per platform; all other suites run once on Node. */
-const PLATFORM_SUITE_PATTERN = '/test/(acceptance|screens|components|services)/';
+const PLATFORM_SUITE_PATTERN = '/test/(acceptance|screens|services)/';
 
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test'],

@@ -1,10 +1,11 @@
-import { openSqliteDrawStore } from '@/db/sqliteDrawStore';
-import type { DrawStore } from '@/services/types';
-import type { KeyValueStorage } from '@/storage/timerStore';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
+
+import { openSqliteDrawStore } from '@/db/sqliteDrawStore';
+import type { DrawStore } from '@/services/types';
+import type { KeyValueStorage } from '@/storage/timerStore';
 
 import { interceptWrites } from './interceptWrites';
 import type { Scenario } from './scenarios';

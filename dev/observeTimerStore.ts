@@ -1,7 +1,7 @@
 import { IDLE_TIMER, type TimerState } from '@/domain/timer';
 import type { TimerStore } from '@/services/types';
 
-export type ObservedTimerStore = TimerStore & { getTimer: () => TimerState };
+type ObservedTimerStore = TimerStore & { getTimer: () => TimerState };
 
 /** Exposes the state that passes through `store`, so that a stand-in can follow the draw. */
 export function observeTimerStore(store: TimerStore): ObservedTimerStore {

@@ -1,11 +1,11 @@
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 
 import { MAX_DRAW_COUNT } from '@/domain/draw';
 import { GASOLINE_GRADES, GRADES } from '@/domain/grade';
 import { convertTagsToSettings, DEFAULT_SETTINGS } from '@/domain/settings';
 import type { DrawStore } from '@/services/types';
-import { setHours } from 'date-fns/setHours';
-import { startOfDay } from 'date-fns/startOfDay';
-import { subDays } from 'date-fns/subDays';
 
 import { createSampleDraw, type SampleDrawOptions } from './createSampleDraw';
 

@@ -4,13 +4,12 @@ export const colors = {
   card: '#202B40',
   bezel: '#26334A',
   border: '#3A4961',
-  borderStrong: '#596A84',
+  controlBorder: '#596A84',
   text: '#EEF4FF',
   muted: '#B6C2D5',
   placeholder: '#8391A8',
   onAccent: '#0F172A',
   accent: '#86A2E8',
-  accentPressed: '#6F8DDA',
   accentTint: '#273B63',
   glass: '#04060A',
   amber: '#FFB81F',
@@ -34,5 +33,5 @@ export const fontFamilies = {
 export const MIN_TOUCH_TARGET_DP = 48;
 
 export const MAX_FONT_SCALE = 2;
-/** For text that is already large, or that labels a graphic of fixed size. */
+/** For text that is already large, or that labels a button or a graphic of fixed size. */
 export const MAX_DISPLAY_FONT_SCALE = 1.3;

@@ -1,3 +1,6 @@
+import { toByteArray } from 'base64-js';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
 import { calculateCropRegion, FRAME_WIDTH } from '@/domain/framing';
 import { decodeJpegFrame } from '@/reader/decodeJpegFrame';
 import type {
@@ -7,8 +10,6 @@ import type {
   FrameCapture,
   GrayscaleFrame,
 } from '@/services/types';
-import { toByteArray } from 'base64-js';
-import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { drawDispenser, PHOTO_SIZE } from './drawDispenser';
 

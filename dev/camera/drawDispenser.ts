@@ -9,7 +9,7 @@ const ROW_PITCH = 272;
 const WINDOW = { width: 590, height: 152 };
 const BEZEL_WIDTH = 9;
 
-export type DispenserScene = {
+type DispenserScene = {
   totalGal: number;
   framedRow: 'gallons' | 'sale';
   magnification: number;
@@ -59,7 +59,7 @@ function drawRow(context: CanvasRenderingContext2D, row: Row, isFogged: boolean)
   context.restore();
 }
 
-/** Draws a photo of a dispenser's face, centred on `scene.framedRow`. */
+/** Draws a photo of a dispenser's face, centered on `scene.framedRow`. */
 export function drawDispenser(context: CanvasRenderingContext2D, scene: DispenserScene): void {
   const { totalGal, framedRow, magnification, isTorchOn, isFogged } = scene;
   const { width, height } = PHOTO_SIZE;

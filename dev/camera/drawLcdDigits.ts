@@ -1,4 +1,4 @@
-/** Lengths in digit heights, measured between the centre lines of the segments. */
+/** Lengths in digit heights, measured between the center lines of the segments. */
 const DIGIT_WIDTH = 0.44;
 const DIGIT_PITCH = 0.84;
 const HALF_STROKE = 0.068;
@@ -41,7 +41,7 @@ function drawCell(context: CanvasRenderingContext2D, character: string): void {
   }
 }
 
-/** Draws `text`, which has a decimal point, in a row of `rowWidth` centred on the origin. */
+/** Draws `text`, which has a decimal point, in a row of `rowWidth` centered on the origin. */
 export function drawLcdDigits(context: CanvasRenderingContext2D, text: string, rowWidth: number) {
   const cells = [...text.replace('.', '').padStart(MIN_CELL_COUNT)];
   const decimalCount = text.length - 1 - text.indexOf('.');

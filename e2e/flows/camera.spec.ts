@@ -4,8 +4,8 @@ import { openStartCapture, typeTotal } from '../support/camera';
 import { getButton, getTextField, openPreview, timeDraw } from '../support/preview';
 
 const SMALL_PHONE = { width: 320, height: 568 };
-/** The status bar, the iOS number pad and its Done bar. */
-const OBSCURED_HEIGHT = 20 + 216 + 44;
+/** The status bar and the iOS number pad. */
+const OBSCURED_HEIGHT = 20 + 216;
 
 for (const offsetLabel of ['0.000', '0.500']) {
   test(`the real reader saves the simulated rate from offset ${offsetLabel}`, async ({ page }) => {

@@ -19,7 +19,7 @@ test('a swiped and confirmed draw is absent after a reload', async ({ page }) =>
   await expect(getButton(page, ROW_NAME)).toBeHidden();
 });
 
-test('cancelling the deletion closes the row', async ({ page }) => {
+test('canceling the deletion closes the row', async ({ page }) => {
   await getButton(page, 'Cancel').click();
 
   await expect(getButton(page, 'Delete')).toBeHidden();

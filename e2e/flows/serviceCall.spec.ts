@@ -10,7 +10,7 @@ const NOTE = '-Filter changed,\n<i>10 micron</i>';
 
 async function openReport(page) {
   await getButton(page, 'Sites').click();
-  await getButton(page, /^=Café.* draws? · last today$/).click();
+  await getButton(page, /^=Café.* draws? · last tested today$/).click();
 }
 
 async function saveReading(page, readingText) {

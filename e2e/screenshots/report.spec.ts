@@ -23,7 +23,7 @@ for (const [name, scenarioName, siteRowName, expectedText] of [
   ['past-visit', 'sample', /^Harbor Rd, \d+ draws/, '3 slow'],
   ['unassigned', 'sample', /^Unassigned, 1 draw/, 'different stations'],
   ['empty', 'sample', /^Airport Fleet Yard/, 'No draws here yet'],
-  ['largest', 'draw-limit', /^Interstate.* 100 draws/, 'Today · 100 draws'],
+  ['largest', 'draw-limit', /^Interstate.* 100 draws/, 'Today, Jan 8 · 100 draws'],
 ]) {
   test(`site report: ${name}`, async ({ page }) => {
     await openReport(page, scenarioName, siteRowName);

@@ -11,8 +11,8 @@ async function openSites(page, scenarioName) {
 for (const [name, scenarioName, expectedText] of [
   ['list', 'sample', 'Airport Fleet Yard'],
   ['empty', 'fresh', 'No sites yet'],
-  ['searchable', 'many-sites', '100 draws · last today'],
-  ['longest-name', 'draw-limit', '100 draws · last today'],
+  ['searchable', 'many-sites', '100 draws · last tested today'],
+  ['longest-name', 'draw-limit', '100 draws · last tested today'],
 ]) {
   test(name, async ({ page }) => {
     await openSites(page, scenarioName);

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { colors } from '@/theme';
+import { colors, MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
 import { AppText } from './AppText';
 import { ScalingPressable } from './ScalingPressable';
@@ -10,7 +10,7 @@ import { ScalingPressable } from './ScalingPressable';
 const VARIANTS = {
   primary: { className: 'border-accent bg-accent', color: 'onAccent' },
   danger: { className: 'border-red bg-red', color: 'onAccent' },
-  secondary: { className: 'border-borderStrong bg-transparent', color: 'text' },
+  secondary: { className: 'border-controlBorder bg-transparent', color: 'text' },
 } as const;
 
 const DISABLED_APPEARANCE = { className: 'border-border bg-bezel', color: 'muted' } as const;
@@ -46,7 +46,12 @@ export function ActionButton({
         )}
       >
         {Icon && <Icon size={22} strokeWidth={2.25} color={colors[color]} />}
-        <AppText variant="heading" color={color} className="shrink text-center">
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          color={color}
+          className="shrink text-center"
+        >
           {label}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,6 +36,12 @@ export function BottomSheet({ title, footer, onClose, children }: Props) {
 
   useEffect(() => translateY.set(withTiming(0, { duration: 160 })), [translateY]);
 
+  function handleBackdropPress() {
+    // A tap that is meant to close the keyboard must not drop the typed text.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose?.();
+  }
+
   return (
     <Modal
       transparent
@@ -50,12 +56,14 @@ export function BottomSheet({ title, footer, onClose, children }: Props) {
             tabIndex={-1}
             className="grow"
             style={{ minHeight: insets.top + 16 }}
-            onPress={onClose}
+            onPress={handleBackdropPress}
           />
           <Animated.View style={[styles.panel, slideStyle]}>
             <View
-              className="shrink rounded-t-3xl border border-b-0 border-borderStrong bg-card"
+              className="shrink rounded-t-3xl border border-b-0 border-controlBorder bg-card"
               style={{ paddingBottom: insets.bottom }}
+              // A flattened view would not receive VoiceOver's escape gesture.
+              collapsable={false}
               onAccessibilityEscape={onClose}
             >
               <View className="z-10 -mb-1.5 mt-2 min-h-touch flex-row items-center pl-4 pr-1.5">

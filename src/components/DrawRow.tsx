@@ -1,16 +1,18 @@
-import { Pressable, View, type PressableProps } from 'react-native';
+import { PixelRatio, Pressable, View, type PressableProps } from 'react-native';
 
 import type { Draw } from '@/domain/draw';
 import { getFlowStatus, type FlowStatus } from '@/domain/flowRate';
 import { getFuelName } from '@/domain/grade';
-import { colors, MAX_DISPLAY_FONT_SCALE } from '@/theme';
+import { colors, MAX_DISPLAY_FONT_SCALE, MAX_FONT_SCALE } from '@/theme';
 import { FLOW_STATUS_LABELS } from '@/utils/drawLabels';
 import { formatGpm } from '@/utils/formatNumbers';
 
 import { AppText } from './AppText';
 import { FLOW_STATUS_APPEARANCE, getFlowStatusColor } from './flowStatusAppearance';
+import { getPumpNumberVariant } from './getPumpNumberVariant';
 
-const MAX_LARGE_PUMP_NUMBER_LENGTH = 3;
+/** With less width than this for the site name, the rate moves to a second line. */
+const MIN_TEXT_WIDTH_DP = 92;
 
 function PumpBadge({ pumpNumber }: { pumpNumber: string }) {
   return (
@@ -19,7 +21,7 @@ function PumpBadge({ pumpNumber }: { pumpNumber: string }) {
         PUMP
       </AppText>
       <AppText
-        variant={pumpNumber.length > MAX_LARGE_PUMP_NUMBER_LENGTH ? 'unit' : 'heading'}
+        variant={getPumpNumberVariant(pumpNumber)}
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         className="text-center"
@@ -59,11 +61,16 @@ export function DrawRow({ draw, siteName, timeLabel, ...pressableProps }: Props)
     <Pressable
       role="button"
       aria-label={[...labelParts, timeLabel].join(', ')}
-      className="min-h-16 flex-row items-center gap-2.5 rounded-xl border border-border bg-card py-[7px] pl-2 pr-3 active:bg-accentTint"
+      className="min-h-16 flex-row flex-wrap items-center gap-x-2.5 rounded-xl border border-border bg-card py-[7px] pl-2 pr-3 active:bg-accentTint"
       {...pressableProps}
     >
       <PumpBadge pumpNumber={draw.pumpNumber} />
-      <View className="flex-1">
+      <View
+        className="shrink grow"
+        style={{
+          flexBasis: MIN_TEXT_WIDTH_DP * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE),
+        }}
+      >
         <AppText variant="strong" numberOfLines={1}>
           {siteName}
         </AppText>
@@ -71,7 +78,7 @@ export function DrawRow({ draw, siteName, timeLabel, ...pressableProps }: Props)
           {getFuelName(draw)} · {timeLabel}
         </AppText>
       </View>
-      <View className="items-end">
+      <View className="ml-auto items-end">
         <AppText
           variant="title"
           color={getFlowStatusColor(status)}

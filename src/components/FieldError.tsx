@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { colors } from '@/theme';
 
 import { AppText } from './AppText';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 type Props = { message: string | undefined };
 
 export function FieldError({ message }: Props) {
+  useIosAnnouncement(message);
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row items-center gap-1.5">

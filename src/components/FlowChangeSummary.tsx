@@ -13,7 +13,7 @@ import { getFlowStatusColor } from './flowStatusAppearance';
 
 type Props = { change: FlowChange };
 
-/** The icon takes the colour of the new status, because a rise past the limit is no improvement. */
+/** The icon takes the color of the new status, because a rise past the limit is no improvement. */
 export function FlowChangeSummary({ change }: Props) {
   const TrendIcon = change.deltaGpm > 0 ? TrendingUp : TrendingDown;
   const Icon = change.deltaGpm === 0 ? Equal : TrendIcon;

@@ -40,7 +40,7 @@ export const FlowRatePanel = memo(function FlowRatePanel({ gpm, grade, isCompact
               Flow rate
             </AppText>
           )}
-          <View className="grow basis-36">
+          <View className="grow basis-28">
             <GpmDisplay label="Flow rate" gpm={gpm} color={color} maxFontSize={30} />
           </View>
           {decimalWarning}

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 
 export function InstrumentBezel({ children }: PropsWithChildren) {
   return (
-    <View className="rounded-2xl border border-borderStrong bg-bezel p-[5px]">{children}</View>
+    <View className="rounded-2xl border border-controlBorder bg-bezel p-[5px]">{children}</View>
   );
 }
 

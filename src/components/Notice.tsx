@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { colors, type ColorToken } from '@/theme';
 
 import { AppText } from './AppText';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 const VARIANTS = {
   info: { className: 'border-border bg-card', icon: Info, iconColor: 'accent' },
@@ -35,11 +36,14 @@ export function Notice({
   message,
   children,
 }: Props) {
+  const isAlert = variant !== 'info';
+  useIosAnnouncement(isAlert ? title : undefined);
+
   return (
     <View className={clsx('gap-2.5 rounded-xl border p-3', VARIANTS[variant].className)}>
       <View
         accessible
-        role={variant === 'info' ? undefined : 'alert'}
+        role={isAlert ? 'alert' : undefined}
         aria-live="polite"
         className="flex-row gap-2.5"
       >

@@ -14,7 +14,7 @@ type Props = PropsWithChildren<{
   onPress: (event: GestureResponderEvent) => void;
 }>;
 
-/** A button that shrinks and dims while pressed. `withTiming` honours reduced motion by default. */
+/** A button that shrinks and dims while pressed. `withTiming` honors reduced motion by default. */
 export function ScalingPressable({ label, className, isDisabled, onPress, children }: Props) {
   const pressProgress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable } from 'react-native';
 
-import { colors } from '@/theme';
+import { colors, MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
 import { AppText } from './AppText';
 
@@ -16,7 +16,11 @@ export function ShortcutChip({ label, icon: Icon, onPress }: Props) {
       onPress={onPress}
     >
       {Icon && <Icon size={18} color={colors.accent} />}
-      <AppText variant="strong" className="shrink text-center">
+      <AppText
+        variant="strong"
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </AppText>
     </Pressable>

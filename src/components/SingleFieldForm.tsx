@@ -13,8 +13,6 @@ type Props<Value> = Pick<TextInputProps, 'autoCapitalize' | 'autoFocus' | 'place
   label: string;
   initialText?: string;
   submitLabel: string;
-  /** Shown under the field when `onSubmit` throws. */
-  submitErrorMessage?: string;
   parseText: (text: string) => Validation<Value>;
   onSubmit: (value: Value) => void;
 };
@@ -22,23 +20,18 @@ type Props<Value> = Pick<TextInputProps, 'autoCapitalize' | 'autoFocus' | 'place
 export function SingleFieldForm<Value>({
   initialText = '',
   submitLabel,
-  submitErrorMessage,
   parseText,
   onSubmit,
   ...textFieldProps
 }: Props<Value>) {
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit } = useForm({
     defaultValues: { text: initialText },
     resolver: yupResolver(object({ text: createTextSchema(parseText) })),
   });
 
   const submitForm = handleSubmit(({ text }) => {
     const result = parseText(text);
-    try {
-      if (result.isValid) onSubmit(result.value);
-    } catch {
-      setError('text', { message: submitErrorMessage });
-    }
+    if (result.isValid) onSubmit(result.value);
   });
 
   return (

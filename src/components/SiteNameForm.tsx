@@ -1,5 +1,7 @@
 import { parseSiteName, type Site } from '@/domain/site';
+import { useWriteAttempt } from '@/utils/useWriteAttempt';
 
+import { FieldError } from './FieldError';
 import { ScrollContent } from './ScrollContent';
 import { SingleFieldForm } from './SingleFieldForm';
 
@@ -7,10 +9,15 @@ type Props = {
   initialName?: string;
   /** The sites whose names are taken. */
   otherSites: Site[];
+  /** Throws when the write fails. */
   onSubmit: (name: string) => void;
 };
 
 export function SiteNameForm({ initialName, otherSites, onSubmit }: Props) {
+  const { attemptWrite, errorMessage } = useWriteAttempt({
+    success: 'Site saved',
+    failure: "Couldn't save site",
+  });
   return (
     <ScrollContent>
       <SingleFieldForm
@@ -20,10 +27,10 @@ export function SiteNameForm({ initialName, otherSites, onSubmit }: Props) {
         placeholder="Station or address"
         initialText={initialName}
         submitLabel="Save site"
-        submitErrorMessage="Couldn't save site. Try again."
         parseText={(text) => parseSiteName(text, otherSites)}
-        onSubmit={onSubmit}
+        onSubmit={(name) => attemptWrite(() => onSubmit(name))}
       />
+      <FieldError message={errorMessage} />
     </ScrollContent>
   );
 }

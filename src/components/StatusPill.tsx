@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { colors } from '@/theme';
+import { colors, MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
 import { AppText } from './AppText';
 
@@ -19,7 +19,7 @@ export function StatusPill({ label, icon: Icon, color }: Props) {
       )}
     >
       <Icon size={15} strokeWidth={2.75} color={colors[color]} />
-      <AppText variant="captionStrong" color={color}>
+      <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE} color={color}>
         {label}
       </AppText>
     </View>

@@ -10,7 +10,7 @@ export function ValueRow({ label, value, valueColor, hasDivider }: Props) {
     <View
       accessible
       className={clsx(
-        'flex-row flex-wrap justify-between gap-x-3 border-border',
+        'flex-row flex-wrap justify-between gap-x-3 border-border pb-0.5',
         hasDivider && 'border-t pt-1.5',
       )}
     >

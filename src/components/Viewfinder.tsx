@@ -8,6 +8,7 @@ import type { CameraStatus } from '@/services/types';
 import { colors, MAX_DISPLAY_FONT_SCALE, type ColorToken } from '@/theme';
 
 import { AppText } from './AppText';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 const STATUS_OVERLAYS = {
   starting: { label: 'Starting the camera…', icon: <ActivityIndicator color={colors.accent} /> },
@@ -34,11 +35,13 @@ type Props = PropsWithChildren<{
  */
 export function Viewfinder({ preview, cameraStatus, boxColor, hint, children }: Props) {
   const overlay = cameraStatus === 'ready' ? null : STATUS_OVERLAYS[cameraStatus];
+  useIosAnnouncement(overlay?.label);
+
   return (
     <View className="absolute inset-0 justify-center overflow-hidden rounded-2xl border border-border bg-glass">
       <View style={styles.cameraView}>{preview}</View>
       <View className="absolute inset-0">
-        {/* Equal flex and no vertical padding keep the box centred, as the crop requires. */}
+        {/* Equal flex and no vertical padding keep the box centered, as the crop requires. */}
         <View className="flex-1 items-center justify-end bg-glass/60 px-2">
           {hint !== undefined && (
             <View className="mb-2.5 rounded-2xl bg-glass/90 px-3 py-1.5">
@@ -59,7 +62,7 @@ export function Viewfinder({ preview, cameraStatus, boxColor, hint, children }: 
               <View className="flex-1 flex-row items-center justify-center gap-2 bg-glass/90 px-3">
                 {overlay.icon}
                 <AppText
-                  aria-live="polite"
+                  accessibilityLiveRegion="polite"
                   variant="strong"
                   maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
                   className="shrink"
@@ -70,7 +73,7 @@ export function Viewfinder({ preview, cameraStatus, boxColor, hint, children }: 
             )}
             <View
               className="absolute -inset-1 rounded-xl border-4"
-              style={{ borderColor: colors[overlay ? 'borderStrong' : boxColor] }}
+              style={{ borderColor: colors[overlay ? 'controlBorder' : boxColor] }}
             />
           </View>
           <View className="flex-1 bg-glass/60" />

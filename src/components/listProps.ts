@@ -1,4 +1,4 @@
-/** Shared by the virtualised lists. Small batches keep the JS thread free for taps. */
+/** Shared by the virtualized lists. Small batches keep the JS thread free for taps. */
 export const LIST_PROPS = {
   initialNumToRender: 8,
   maxToRenderPerBatch: 4,

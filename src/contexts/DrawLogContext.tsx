@@ -1,4 +1,4 @@
-import { createContext, useMemo, useReducer, useState, type PropsWithChildren } from 'react';
+import { createContext, useMemo, useState, type PropsWithChildren } from 'react';
 
 import { createDraw, findDrawToEvict, type Draw, type DrawDetails } from '@/domain/draw';
 import type { Measurement } from '@/domain/measurement';
@@ -7,6 +7,7 @@ import { UNASSIGNED_SITE, type Site } from '@/domain/site';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
 import { useRequiredContext } from './useRequiredContext';
+import { useStoreQuery } from './useStoreQuery';
 
 /** A write that fails throws, for the calling screen to report. */
 type DrawLogContextValue = {
@@ -30,10 +31,8 @@ const DrawLogContext = createContext<DrawLogContextValue | null>(null);
 export function DrawLogProvider({ children }: PropsWithChildren) {
   const { drawStore, clock, createId } = useServices();
   const { settings, updateSettings } = useSettings();
-  // Reducers run during render, so a failed read reaches the error boundary. It is never
-  // reported as a failed write, and never leaves a stale list on screen.
-  const [draws, reloadDraws] = useReducer(drawStore.listDraws, undefined, drawStore.listDraws);
-  const [sites, reloadSites] = useReducer(drawStore.listSites, undefined, drawStore.listSites);
+  const [draws, reloadDraws] = useStoreQuery(drawStore.listDraws);
+  const [sites, reloadSites] = useStoreQuery(drawStore.listSites);
   const [hasEvictedDraw, setHasEvictedDraw] = useState(false);
   const siteNamesById = useMemo(
     () => new Map<string | null, string>(sites.map((site) => [site.id, site.name])),

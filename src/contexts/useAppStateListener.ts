@@ -1,12 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
-/** Calls the latest `listener` whenever the app enters or leaves the foreground. */
+/** Calls `listener` whenever the app enters or leaves the foreground. */
 export function useAppStateListener(listener: (appState: AppStateStatus) => void): void {
-  const handleChange = useEffectEvent(listener);
-
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => handleChange(appState));
+    const subscription = AppState.addEventListener('change', listener);
     return () => subscription.remove();
-  }, []);
+  }, [listener]);
 }

@@ -6,7 +6,7 @@ export const MIN_IN_RANGE_GPM = 6;
 /** The federal limit for gasoline nozzles. */
 export const MAX_IN_RANGE_GPM = 10;
 /** The rating of the fastest truck dispensers. A higher result suggests an input error. */
-export const MAX_PLAUSIBLE_GPM = 60;
+const MAX_PLAUSIBLE_GPM = 60;
 
 export type FlowStatus = 'inRange' | 'slow' | 'overLimit';
 

@@ -1,6 +1,6 @@
 export type Size = { width: number; height: number };
 
-export type CropRegion = Size & { originX: number; originY: number };
+type CropRegion = Size & { originX: number; originY: number };
 
 /**
  * Width to height of the camera view. At 9:16, a 3:4 image and a 9:16 image are both scaled to the
@@ -8,7 +8,7 @@ export type CropRegion = Size & { originX: number; originY: number };
  */
 export const CAMERA_VIEW_ASPECT_RATIO = 9 / 16;
 
-/** The framing box is centred in the camera view. `widthRatio` is its share of the view's width. */
+/** The framing box is centered in the camera view. `widthRatio` is its share of the view's width. */
 export const FRAMING_BOX = { widthRatio: 0.86, aspectRatio: 3.5 };
 
 /** The width in pixels to which a crop is resized for the reader. */

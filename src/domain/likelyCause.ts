@@ -1,7 +1,7 @@
 import type { Draw } from './draw';
 import { getFlowStatus, roundGpm } from './flowRate';
 import { GASOLINE_GRADES, isGasoline, STANDARD_FUELS, type Grade } from './grade';
-import { listPumpNumbers } from './resultGrid';
+import { listPumpNumbers } from './pump';
 
 /** A tripped mechanical leak detector restricts its line to about this rate, or less. */
 export const LEAK_DETECTOR_GPM = 3;
@@ -21,7 +21,7 @@ function isSlow(draw: Draw): boolean {
   return getFlowStatus(draw) === 'slow';
 }
 
-function formsPattern(draws: Draw[], isAffected: (draw: Draw) => boolean): boolean {
+function areAllAffected(draws: Draw[], isAffected: (draw: Draw) => boolean): boolean {
   return draws.length >= MIN_PATTERN_RESULT_COUNT && draws.every(isAffected);
 }
 
@@ -37,7 +37,7 @@ function findSiteWideCauses(
 ): GradeCause[] {
   return STANDARD_FUELS.flatMap(({ grade }) => {
     const gradeDraws = draws.filter((draw) => draw.grade === grade);
-    return formsPattern(gradeDraws, isAffected)
+    return areAllAffected(gradeDraws, isAffected)
       ? { kind, grade, pumpNumbers: listPumpNumbers(gradeDraws) }
       : [];
   });
@@ -51,7 +51,7 @@ function omitExplainedGrades(draws: Draw[], causes: GradeCause[]): Draw[] {
 function findPumpCauses(draws: Draw[]): PumpCause[] {
   return listPumpNumbers(draws)
     .filter((pumpNumber) =>
-      formsPattern(
+      areAllAffected(
         draws.filter((draw) => draw.pumpNumber === pumpNumber),
         isSlow,
       ),
@@ -61,11 +61,11 @@ function findPumpCauses(draws: Draw[]): PumpCause[] {
 
 /** One grade is slow at a pump, while that grade or that pump has a result that is not slow. */
 function findFilterCauses(draws: Draw[]): GradeCause[] {
-  const controlDraws = draws.filter((draw) => !isSlow(draw));
+  const nonSlowDraws = draws.filter((draw) => !isSlow(draw));
   const isolatedDraws = draws
     .filter(isSlow)
     .filter(({ grade, pumpNumber }) =>
-      controlDraws.some((draw) => draw.grade === grade || draw.pumpNumber === pumpNumber),
+      nonSlowDraws.some((draw) => draw.grade === grade || draw.pumpNumber === pumpNumber),
     );
 
   return GASOLINE_GRADES.flatMap((grade) => {

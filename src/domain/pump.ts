@@ -1,4 +1,4 @@
-import { normalizeName, parseName } from './text';
+import { compareNaturally, normalizeName, parseName } from './text';
 import type { Validation } from './validation';
 
 const MAX_PUMP_NUMBER_LENGTH = 10;
@@ -19,4 +19,9 @@ export function getNextPumpNumber(pumpNumber: string): string | null {
   const [, digits, side] = match;
   if (side === 'A') return `${digits}B`;
   return `${Number(digits) + 1}${side === 'B' ? 'A' : ''}`;
+}
+
+/** Returns each pump number once, in natural order. */
+export function listPumpNumbers(draws: { pumpNumber: string }[]): string[] {
+  return [...new Set(draws.map((draw) => draw.pumpNumber))].sort(compareNaturally);
 }

@@ -2,7 +2,7 @@ import { calculateGpm, isImplausiblyFast } from './flowRate';
 import { getElapsedMs, type RunningTimer } from './timer';
 import { calculateNetGal } from './volume';
 
-/** The number that was recognised in one camera frame. */
+/** The number that was recognized in one camera frame. */
 export type TotalSample = {
   value: number;
   decimalCount: number;

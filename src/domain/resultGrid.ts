@@ -7,18 +7,13 @@ import {
   STANDARD_FUELS,
   type Fuel,
 } from './grade';
+import { listPumpNumbers } from './pump';
 import { splitIntoChunks } from './splitIntoChunks';
-import { compareNaturally } from './text';
 
 /** `draw` is null when the pump was not tested on `fuel`. */
-export type GridCell = { fuel: Fuel; draw: Draw | null };
+type GridCell = { fuel: Fuel; draw: Draw | null };
 export type GridRow = { pumpNumber: string; cells: GridCell[] };
 export type ResultGrid = { fuels: Fuel[]; rows: GridRow[] };
-
-/** Returns each pump number once, in natural order. */
-export function listPumpNumbers(draws: Draw[]): string[] {
-  return [...new Set(draws.map((draw) => draw.pumpNumber))].sort(compareNaturally);
-}
 
 /**
  * Arranges `latestDraws` by pump and fuel. A pump has a row when `knownDraws` shows that it

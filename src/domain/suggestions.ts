@@ -2,7 +2,7 @@ import { hasSameTags, type Draw, type DrawTags } from './draw';
 import { isGasoline, isSameFuel, listDistinctFuels, STANDARD_FUELS } from './grade';
 import { getNextPumpNumber } from './pump';
 
-export type NextDrawSuggestions = { nextGrade: DrawTags | null; nextPump: DrawTags | null };
+type NextDrawSuggestions = { nextGrade: DrawTags | null; nextPump: DrawTags | null };
 
 /**
  * Suggests what to test after `selectedTags`, provided that they belong to the latest draw.

@@ -24,7 +24,7 @@ export function getComparisonKey(text: string): string {
 }
 
 /** Counts code points, so that a surrogate pair is one character. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return [...text].length;
 }
 

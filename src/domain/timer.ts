@@ -1,7 +1,7 @@
 import { sumGallons, type OffsetGal } from './volume';
 
 /** Stop replaces Start under the finger, so the second tap of a double tap must not end the draw. */
-export const STOP_DEBOUNCE_MS = 300;
+const STOP_DEBOUNCE_MS = 300;
 
 /** Bounds the undetected timing error at 0.8% of a 30 s draw. */
 const MAX_CLOCK_DRIFT_MS = 250;
@@ -46,7 +46,7 @@ type StartCapture = {
   status: 'capturingStart';
   /** Null while the camera is open. */
   startTotal: number | null;
-  /** Set during a retake: the total that cancelling restores. */
+  /** Set during a retake: the total that canceling restores. */
   previousStartTotal?: number;
 };
 
@@ -66,6 +66,10 @@ function getClockDriftMs(timer: RunningTimer, sample: ClockSample): number {
 
 export function isStarted(timer: TimerState): timer is StartedTimer {
   return timer.status !== 'idle' && timer.status !== 'capturingStart';
+}
+
+export function isManualDraw(draw: StartedDraw): boolean {
+  return draw.startTotal === null;
 }
 
 /** Begins, or retakes, the capture of the start total. */
@@ -117,7 +121,7 @@ export function stopTimer(timer: TimerState, touchDownMonotonicMs: number): Time
   if (touchDownMonotonicMs - timer.startedAtMonotonic < STOP_DEBOUNCE_MS) return timer;
 
   const timedDraw = { ...timer, stoppedAtMonotonic: touchDownMonotonicMs };
-  return timer.startTotal === null
+  return isManualDraw(timer)
     ? { ...timedDraw, status: 'stopped', stopTotal: null, draft: null }
     : { ...timedDraw, status: 'capturingStop' };
 }

@@ -1,24 +1,13 @@
-import {
-  calculatePlausibleGpm,
-  hasGallonsPrecision,
-  isSegmentTest,
-  type TotalSample,
-} from './recognition';
-import { calculateNetGal, MAX_TOTAL_GAL, toMilligallons } from './volume';
+import { calculatePlausibleGpm, isSegmentTest, type TotalSample } from './recognition';
+import { calculateNetGal, MAX_TOTAL_GAL } from './volume';
 
 export type TotalKind = 'start' | 'stop';
-
-/**
- * The reader truncates a running display to tenths, so two of its frames can agree. A stop total
- * that ends in 00 must hold for as long as a tenth of a gallon takes at 3 GPM.
- */
-const WHOLE_TENTHS_HOLD_MS = 2000;
 
 /** One increase can be a misread frame. */
 const MIN_OVERRUN_INCREASE_COUNT = 2;
 
 /** The progress of the search for a steady total in consecutive camera frames. */
-export type TotalSearch = {
+type TotalSearch = {
   kind: TotalKind;
   /** The first sample of the latest number. */
   candidate: TotalSample | null;
@@ -34,7 +23,11 @@ export function createTotalSearch(kind: TotalKind): TotalSearch {
 }
 
 function isSameNumber(first: TotalSample, second: TotalSample): boolean {
-  return first.value === second.value && first.decimalCount === second.decimalCount;
+  return (
+    first.value === second.value &&
+    first.decimalCount === second.decimalCount &&
+    first.isTruncated === second.isTruncated
+  );
 }
 
 function getIntervalMs(earlier: TotalSample, later: TotalSample): number {
@@ -46,24 +39,16 @@ function isPlausibleIncrease(earlier: TotalSample, later: TotalSample): boolean 
   return netGal > 0 && calculatePlausibleGpm(netGal, getIntervalMs(earlier, later)) !== null;
 }
 
-function getRequiredHoldMs(kind: TotalKind, sample: TotalSample): number {
-  const mayBeTruncated = hasGallonsPrecision(sample) && toMilligallons(sample.value) % 100 === 0;
-  return kind === 'stop' && mayBeTruncated ? WHOLE_TENTHS_HOLD_MS : 0;
-}
-
-/** Applies one frame. `sample` is null for a frame in which no number was recognised. */
+/** Applies one frame. `sample` is null for a frame in which no number was recognized. */
 export function advanceSearch(search: TotalSearch, sample: TotalSample | null): TotalSearch {
-  const { kind, candidate, isCandidateInLastFrame, increaseCount, result } = search;
-  if (result) return search;
+  const { candidate, isCandidateInLastFrame, increaseCount, result } = search;
+  if (result || hasOverrun(search)) return search;
   if (!sample || isSegmentTest(sample) || sample.value > MAX_TOTAL_GAL) {
     return isCandidateInLastFrame ? { ...search, isCandidateInLastFrame: false } : search;
   }
 
   if (candidate && isSameNumber(candidate, sample)) {
-    const isSteady =
-      isCandidateInLastFrame &&
-      !sample.isTruncated &&
-      getIntervalMs(candidate, sample) >= getRequiredHoldMs(kind, sample);
+    const isSteady = isCandidateInLastFrame && !sample.isTruncated;
     return { ...search, isCandidateInLastFrame: true, result: isSteady ? sample : null };
   }
 
@@ -76,7 +61,7 @@ export function advanceSearch(search: TotalSearch, sample: TotalSample | null): 
   };
 }
 
-/** Whether the dispenser counted up after Stop, which adds gallons that were not timed. */
+/** Whether the dispenser counted up after Stop. Its total is then too high, and is not offered. */
 export function hasOverrun({ kind, increaseCount }: TotalSearch): boolean {
   return kind === 'stop' && increaseCount >= MIN_OVERRUN_INCREASE_COUNT;
 }

@@ -7,7 +7,7 @@ import { sumGallons } from './volume';
 
 const STATUS_ORDER: FlowStatus[] = ['inRange', 'slow', 'overLimit'];
 
-export type StatusCount = { status: FlowStatus; count: number };
+type StatusCount = { status: FlowStatus; count: number };
 export type FuelVolume = { fuel: Fuel; volumeGal: number };
 
 export type VisitReport = {
@@ -22,7 +22,7 @@ export type VisitReport = {
   likelyCauses: LikelyCause[];
   /** Changes from a draw of the same visit, oldest first. */
   retests: FlowChange[];
-  /** Changes from a draw of an earlier visit, oldest first. */
+  /** Changes of `latestDraws` from the last result of an earlier visit, oldest first. */
   earlierVisitChanges: FlowChange[];
   dispensedVolumes: FuelVolume[];
 };
@@ -38,8 +38,9 @@ export function buildVisitReport(draws: Draw[], allDraws: Draw[]): VisitReport {
     (draw) => draws.find((candidate) => hasSameTags(candidate, draw)) === draw,
   );
   const statuses = latestDraws.map(getFlowStatus);
-  const changes = draws.flatMap((draw) => findFlowChange(draw, allDraws) ?? []).reverse();
-  const drawIds = new Set(draws.map((draw) => draw.id));
+  const earlierDraws = allDraws.filter((draw) =>
+    draws.every(({ createdAt }) => draw.createdAt < createdAt),
+  );
 
   return {
     draws,
@@ -50,8 +51,10 @@ export function buildVisitReport(draws: Draw[], allDraws: Draw[]): VisitReport {
     })),
     unratedCount: statuses.filter((status) => status === null).length,
     likelyCauses: findLikelyCauses(latestDraws),
-    retests: changes.filter((change) => drawIds.has(change.previousDraw.id)),
-    earlierVisitChanges: changes.filter((change) => !drawIds.has(change.previousDraw.id)),
+    retests: draws.flatMap((draw) => findFlowChange(draw, draws) ?? []).reverse(),
+    earlierVisitChanges: latestDraws
+      .flatMap((draw) => findFlowChange(draw, [draw, ...earlierDraws]) ?? [])
+      .reverse(),
     dispensedVolumes: listDistinctFuels(draws).map((fuel) => ({
       fuel,
       volumeGal: calculateDispensedGal(draws.filter((draw) => isSameFuel(draw, fuel))),

@@ -3,7 +3,7 @@ import { acceptValue, rejectValue, type Validation } from './validation';
 export const OFFSETS_GAL = [0, 0.5, 1] as const;
 export type OffsetGal = (typeof OFFSETS_GAL)[number];
 
-export const MAX_READING_GAL = 999.999;
+const MAX_READING_GAL = 999.999;
 export const MAX_TOTAL_GAL = 9_999_999.999;
 
 /** The first matching pattern names the cause of a rejection. */

@@ -1,6 +1,6 @@
 import { getFuelName } from '@/domain/grade';
 import type { LikelyCause } from '@/domain/likelyCause';
-import { listPumpNumbers } from '@/domain/resultGrid';
+import { listPumpNumbers } from '@/domain/pump';
 import type { FuelVolume, VisitReport } from '@/domain/visitReport';
 import { describeLikelyCause } from '@/utils/describeLikelyCause';
 import { FLOW_STATUS_DESCRIPTIONS, FLOW_STATUS_LABELS } from '@/utils/drawLabels';
@@ -18,6 +18,12 @@ function renderTile(value: string | number, label: string, className = ''): Html
 
 function renderSummary({ draws, statusCounts, unratedCount }: VisitReport): Html {
   const isUnassigned = draws.some((draw) => draw.siteId === null);
+  const hasOverLimit = statusCounts.some(
+    ({ status, count }) => status === 'overLimit' && count > 0,
+  );
+  const overLimitNote = html`<p>
+    <b>${FLOW_STATUS_LABELS.overLimit}:</b> ${FLOW_STATUS_DESCRIPTIONS.overLimit}
+  </p>`;
   const statusTiles = statusCounts.map(({ status, count }) =>
     renderTile(count, FLOW_STATUS_LABELS[status], count > 0 ? status : 'muted'),
   );
@@ -31,6 +37,7 @@ function renderSummary({ draws, statusCounts, unratedCount }: VisitReport): Html
       <div class="row summary">
         ${statusTiles} ${unratedCount > 0 && renderTile(unratedCount, 'Other fuels, not rated')}
       </div>
+      ${hasOverLimit && overLimitNote}
     </div>
   `;
 }

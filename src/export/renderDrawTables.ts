@@ -1,6 +1,6 @@
 import type { Draw } from '@/domain/draw';
 import { getFuelName } from '@/domain/grade';
-import { listPumpNumbers } from '@/domain/resultGrid';
+import { listPumpNumbers } from '@/domain/pump';
 import { formatTime } from '@/utils/formatDates';
 import { formatGallons, formatSeconds } from '@/utils/formatNumbers';
 

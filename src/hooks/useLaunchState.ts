@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { loadLaunchState, type LaunchState } from '@/contexts/AppProviders';
+import { loadLaunchState, type LaunchState } from '@/contexts/launchState';
 import type { Services } from '@/services/types';
 
 /** Returns null while loading. A failure goes to the nearest error boundary. */

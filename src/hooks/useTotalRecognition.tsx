@@ -27,7 +27,7 @@ async function recognizeFrame(source: FrameSource, reader: TotalReader): Promise
 type Options = {
   /** Keeps the preview live, but captures no frames. */
   isPaused?: boolean;
-  /** Called once per frame, with null when no number was recognised. */
+  /** Called once per frame, with null when no number was recognized. */
   onFrame: (sample: TotalSample | null) => void;
 };
 
@@ -44,11 +44,11 @@ export function useTotalRecognition({ isPaused = false, onFrame }: Options): Tot
   const { controls } = useCameraControls();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const [access, setAccess] = useState<'checking' | 'granted' | CameraFault>('checking');
+  const [cameraState, setCameraState] = useState<'checking' | 'granted' | CameraFault>('checking');
   const [source, setSource] = useState<FrameSource | null>(null);
   const [isSideways, setIsSideways] = useState(false);
 
-  useCameraPermissionCheck((isGranted) => setAccess(isGranted ? 'granted' : 'denied'));
+  useCameraPermissionCheck((isGranted) => setCameraState(isGranted ? 'granted' : 'denied'));
 
   const reportFrame = useEffectEvent((result: FrameResult | null) => {
     setIsSideways(result?.isSideways ?? false);
@@ -57,43 +57,43 @@ export function useTotalRecognition({ isPaused = false, onFrame }: Options): Tot
 
   useEffect(() => {
     if (!source || isPaused) return undefined;
-    let isCancelled = false;
+    let isCanceled = false;
 
     async function recognizeFrames(frameSource: FrameSource) {
       let errorCount = 0;
       while (errorCount < MAX_CONSECUTIVE_ERROR_COUNT) {
         const interval = new Promise((resolve) => setTimeout(resolve, MIN_FRAME_INTERVAL_MS));
         const result = await recognizeFrame(frameSource, totalReader).catch(() => null);
-        if (isCancelled) return;
+        if (isCanceled) return;
         errorCount = result ? 0 : errorCount + 1;
         reportFrame(result);
         await interval;
-        if (isCancelled) return;
+        if (isCanceled) return;
       }
-      setAccess('failed');
+      setCameraState('failed');
     }
 
     void recognizeFrames(source);
     return () => {
-      isCancelled = true;
+      isCanceled = true;
     };
   }, [source, isPaused, totalReader]);
 
   function getCameraStatus(): CameraStatus {
-    if (access === 'denied' || access === 'failed') return access;
+    if (cameraState === 'denied' || cameraState === 'failed') return cameraState;
     if (!source) return 'starting';
     return isSideways && !isPaused ? 'sideways' : 'ready';
   }
 
   return {
-    preview: access === 'granted' && isFocused && isAppActive && (
+    preview: cameraState === 'granted' && isFocused && isAppActive && (
       <camera.Preview
         {...controls}
         onSourceChange={setSource}
-        onError={() => setAccess('failed')}
+        onError={() => setCameraState('failed')}
       />
     ),
     cameraStatus: getCameraStatus(),
-    retryCamera: () => setAccess((current) => (current === 'failed' ? 'granted' : current)),
+    retryCamera: () => setCameraState((current) => (current === 'failed' ? 'granted' : current)),
   };
 }

@@ -37,7 +37,7 @@ export type Clock = {
   getWallTimeMs: () => number;
 };
 
-/** Writes a file and opens the system share sheet. Cancelling the sheet is not an error. */
+/** Writes a file and opens the system share sheet. Canceling the sheet is not an error. */
 export type FileSharer = {
   shareCsv: (fileName: string, csv: string) => Promise<void>;
   sharePdf: (fileName: string, html: string) => Promise<void>;

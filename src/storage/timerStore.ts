@@ -35,20 +35,23 @@ const draftSchema = object({
   noteText: string().defined(),
 });
 
-function matchStatus(status: TimerState['status']) {
+function createStatusSchema(status: TimerState['status']) {
   return string().oneOf([status]).required();
 }
 
 const RESTORABLE_TIMER_SCHEMAS = [
   object({
-    status: matchStatus('capturingStart'),
+    status: createStatusSchema('capturingStart'),
     startTotal: totalSchema,
     previousStartTotal: totalSchema.nonNullable().optional(),
   }),
-  runningSchema.shape({ status: matchStatus('running') }),
-  timedSchema.shape({ status: matchStatus('capturingStop'), startTotal: totalSchema.required() }),
+  runningSchema.shape({ status: createStatusSchema('running') }),
   timedSchema.shape({
-    status: matchStatus('stopped'),
+    status: createStatusSchema('capturingStop'),
+    startTotal: totalSchema.required(),
+  }),
+  timedSchema.shape({
+    status: createStatusSchema('stopped'),
     stopTotal: totalSchema,
     draft: draftSchema.defined().nullable(),
   }),

@@ -20,10 +20,15 @@ export function formatShortDate(timestamp: Timestamp, nowMs: number): string {
   return format(timestamp, isSameYear(timestamp, nowMs) ? 'MMM d' : 'MMM d, yyyy');
 }
 
+/** Formats as "Today, Jan 8" or "Wed, Jan 6". */
+export function formatDayWithDate(timestamp: Timestamp, nowMs: number): string {
+  const dayName = isSameDay(timestamp, nowMs) ? 'Today' : format(timestamp, 'EEE');
+  return `${dayName}, ${formatShortDate(timestamp, nowMs)}`;
+}
+
 /** Formats as "Today" or "Wed, Jan 6". */
 export function formatDay(timestamp: Timestamp, nowMs: number): string {
-  if (isSameDay(timestamp, nowMs)) return 'Today';
-  return `${format(timestamp, 'EEE')}, ${formatShortDate(timestamp, nowMs)}`;
+  return isSameDay(timestamp, nowMs) ? 'Today' : formatDayWithDate(timestamp, nowMs);
 }
 
 /** Formats as the time on the day of `nowMs`, and as the date on any other day. */

@@ -1,5 +1,4 @@
 import { startTransition } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const VISIBILITY_MS = { success: 2000, error: 5000 };
@@ -9,5 +8,4 @@ export function showToast(type: 'success' | 'error', title: string, message?: st
   startTransition(() => {
     Toast.show({ type, text1: title, text2: message, visibilityTime: VISIBILITY_MS[type] });
   });
-  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
 }

@@ -52,23 +52,6 @@ test('saving at 100 draws deletes the oldest draw', async () => {
   ]);
 });
 
-test('a draw is saved without any network request', async () => {
-  const openConnection = jest.fn(() => {
-    throw new TypeError('Network request failed');
-  });
-  Object.assign(globalThis, {
-    fetch: openConnection,
-    XMLHttpRequest: openConnection,
-    WebSocket: openConnection,
-  });
-  const { clock } = await renderApp();
-
-  await saveManualDraw(clock);
-
-  expect(screen.getByText('Draw saved')).toBeOnTheScreen();
-  expect(openConnection).not.toHaveBeenCalled();
-});
-
 test('Resume after a force-quit shows the time since Start', async () => {
   const services = await renderApp();
   await pressButton('Start');

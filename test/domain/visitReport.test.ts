@@ -6,7 +6,7 @@ const retestDraw = buildDraw({ siteId: 'maple', gpm: 8.42 });
 const slowDraw = buildDraw({ siteId: 'maple', gpm: 4.62, offsetGal: 1 });
 const premiumDraw = buildDraw({ siteId: 'maple', grade: 'Premium', gpm: 11, mode: 'camera' });
 const dieselDraw = buildDraw({ siteId: 'maple', grade: 'Diesel', gpm: 30, offsetGal: 0 });
-const earlierVisitDraw = buildDraw({ siteId: 'maple', gpm: 5.48 });
+const earlierVisitDraw = buildDraw({ siteId: 'maple', gpm: 5.48, minutesAgo: 48 * 60 });
 const draws = [retestDraw, premiumDraw, dieselDraw, slowDraw];
 const report = buildVisitReport(draws, [...draws, earlierVisitDraw]);
 
@@ -26,10 +26,13 @@ test('a slow result that was retested in range has no likely cause', () => {
   expect(report.likelyCauses).toEqual([]);
 });
 
-test('separates retests from changes since an earlier visit', () => {
+test('a retest is compared with the draw before it', () => {
   expect(report.retests).toEqual([{ draw: retestDraw, previousDraw: slowDraw, deltaGpm: 3.8 }]);
+});
+
+test('the latest result is compared with the earlier visit', () => {
   expect(report.earlierVisitChanges).toEqual([
-    { draw: slowDraw, previousDraw: earlierVisitDraw, deltaGpm: -0.86 },
+    { draw: retestDraw, previousDraw: earlierVisitDraw, deltaGpm: 2.94 },
   ]);
 });
 

@@ -70,7 +70,7 @@ describe('appearance', () => {
   });
 
   test.each(['splashscreen_background', 'activityBackground'])(
-    '%s is the screen colour',
+    '%s is the screen color',
     (colorName) => {
       expect(readResource('values/colors.xml')).toContain(
         `<color name="${colorName}">#121A2A</color>`,

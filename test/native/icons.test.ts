@@ -9,7 +9,7 @@ function readIcon(fileName: string): PNGWithMetadata {
   return PNG.sync.read(readFileSync(path.join(__dirname, '../../assets', fileName)));
 }
 
-/** Measures the smallest centred circle that contains every non-transparent pixel. */
+/** Measures the smallest centered circle that contains every non-transparent pixel. */
 function measureArtworkDiameterDp({ width, height, data }: PNG): number {
   let radiusPx = 0;
   for (let y = 0; y < height; y++) {

@@ -54,7 +54,7 @@ describe('appearance', () => {
     ]);
   });
 
-  test('the splash background is the screen colour', () => {
+  test('the splash background is the screen color', () => {
     const colorSet = JSON.parse(
       project.readText('DrawRate/Images.xcassets/SplashScreenBackground.colorset/Contents.json'),
     );
@@ -65,7 +65,7 @@ describe('appearance', () => {
     ]);
   });
 
-  test('the root view background is the screen colour', () => {
+  test('the root view background is the screen color', () => {
     expect(readAppPlist('Info.plist').RCTRootViewBackgroundColor).toBe(0xff121a2a);
   });
 

@@ -50,15 +50,15 @@ describe('recognition', () => {
     expect(getButton('Use')).toBeEnabled();
   });
 
-  test('a dispenser that runs on after Stop is reported, and its final total is offered', async () => {
+  test('a dispenser that runs on after Stop is reported, and its total is not offered', async () => {
     const services = await renderStopCapture('0');
 
-    for (const text of ['4.100', '4.100', '4.200', '4.200', '4.263', '4.263']) {
+    for (const text of ['4.103', '4.173', '4.243', '4.263', '4.263']) {
       setDisplayText(services, text);
       await advanceFrames(services, 1);
     }
 
-    expect(getButton('Stop total 4.263, edit')).toBeVisible();
+    expect(screen.getByLabelText('Stop total')).toHaveDisplayValue('');
     expect(screen.getByText('The pump ran on after Stop')).toBeVisible();
   });
 
@@ -93,7 +93,7 @@ describe('unreadable display', () => {
     expect(screen.queryByText(UNREADABLE_MESSAGE)).toBeNull();
   });
 
-  test('a focused field is not replaced by a recognised total', async () => {
+  test('a focused field is not replaced by a recognized total', async () => {
     const services = await renderStartCapture({ displayText: null });
     await advanceFrames(services, 10);
 

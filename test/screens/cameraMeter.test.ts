@@ -9,7 +9,7 @@ import {
 } from '../support/actions';
 import {
   advanceFrames,
-  renderHeldStartTotal,
+  renderRecordedStartTotal,
   renderStartCapture,
   renderStopCapture,
   setDisplayText,
@@ -19,12 +19,12 @@ import { relaunchApp } from '../support/renderApp';
 
 describe('start total', () => {
   test('the start hint names the start total plus the offset', async () => {
-    await renderHeldStartTotal('1023.9', 0.5);
+    await renderRecordedStartTotal('1023.9', 0.5);
 
     expect(screen.getByText('Tap Start as the pump passes 1024.400 gal')).toBeVisible();
   });
 
-  test('a cancelled capture can be opened again', async () => {
+  test('a canceled capture can be opened again', async () => {
     await renderStartCapture();
     await pressButton('Close');
 
@@ -33,8 +33,8 @@ describe('start total', () => {
     expect(screen.getByText('Start Total')).toBeVisible();
   });
 
-  test('cancelling a retake keeps the start total', async () => {
-    await renderHeldStartTotal('0');
+  test('canceling a retake keeps the start total', async () => {
+    await renderRecordedStartTotal('0');
     await pressButton('Retake');
 
     await pressButton('Close');
@@ -43,7 +43,7 @@ describe('start total', () => {
   });
 
   test('a retake replaces the start total', async () => {
-    await renderHeldStartTotal('4.356');
+    await renderRecordedStartTotal('4.356');
     await pressButton('Retake');
 
     await submitTypedTotal('Start total', '7');
@@ -52,7 +52,7 @@ describe('start total', () => {
   });
 
   test('switching to Manual drops the start total', async () => {
-    const { clock, drawStore } = await renderHeldStartTotal('4.356');
+    const { clock, drawStore } = await renderRecordedStartTotal('4.356');
 
     await selectOption('Manual');
     await saveManualDraw(clock);
@@ -63,7 +63,7 @@ describe('start total', () => {
 
 describe('previous sale', () => {
   test('one tap on the Meter zeroes the start total', async () => {
-    await renderHeldStartTotal('4.356');
+    await renderRecordedStartTotal('4.356');
 
     await pressButton('Pump reset to 0.000');
 
@@ -80,7 +80,7 @@ describe('previous sale', () => {
   });
 
   test.each(['0', '1000'])('a start total of %s offers no reset', async (startTotalText) => {
-    await renderHeldStartTotal(startTotalText);
+    await renderRecordedStartTotal(startTotalText);
 
     expect(queryButton('Pump reset to 0.000')).toBeNull();
   });
@@ -89,7 +89,7 @@ describe('previous sale', () => {
 describe('live estimate', () => {
   /** Starts a draw from 100.000 with offset 0.500, and reads 104.500 at 30 s. */
   async function renderLiveEstimate() {
-    const services = await renderHeldStartTotal('100', 0.5);
+    const services = await renderRecordedStartTotal('100', 0.5);
     await pressButton('Start');
     services.clock.advanceTime(29_500);
     setDisplayText(services, '104.500');
@@ -98,7 +98,7 @@ describe('live estimate', () => {
   }
 
   test('shows a dash until a frame is usable', async () => {
-    const services = await renderHeldStartTotal('0');
+    const services = await renderRecordedStartTotal('0');
 
     await pressButton('Start');
     await advanceFrames(services, 2);
@@ -180,13 +180,13 @@ describe('after a kill', () => {
   });
 
   test('the Meter holds the start total', async () => {
-    await relaunchApp(await renderHeldStartTotal('4.356'));
+    await relaunchApp(await renderRecordedStartTotal('4.356'));
 
     expect(screen.getByLabelText('Start total 4.356')).toBeVisible();
   });
 
-  test('a retake can still be cancelled', async () => {
-    const services = await renderHeldStartTotal('4.356');
+  test('a retake can still be canceled', async () => {
+    const services = await renderRecordedStartTotal('4.356');
     await pressButton('Retake');
 
     await relaunchApp(services);
@@ -196,7 +196,7 @@ describe('after a kill', () => {
   });
 
   test('a running draw resumes with its start total', async () => {
-    const services = await renderHeldStartTotal('4.356');
+    const services = await renderRecordedStartTotal('4.356');
     await pressButton('Start');
     services.clock.advanceTime(30_000);
 
@@ -227,3 +227,18 @@ describe('after a kill', () => {
     expect(screen.getByText('8.356 − 4.356 = 4.000 gal')).toBeVisible();
   });
 });
+
+test.each([
+  ['1.2', 'Capture start total'],
+  ['0', 'Start'],
+])(
+  'changing the pump after a start total of %s leaves the %j button',
+  async (startTotalText, expectedButtonName) => {
+    await renderRecordedStartTotal(startTotalText);
+
+    await pressButton('Pump, 1');
+    await selectOption('7');
+
+    expect(getButton(expectedButtonName)).toBeVisible();
+  },
+);

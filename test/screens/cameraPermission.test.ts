@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 
 import { enterText, getButton, pressButton, selectOption } from '../support/actions';
 import {
-  renderHeldStartTotal,
+  renderRecordedStartTotal,
   renderStartCapture,
   renderStopCapture,
 } from '../support/cameraActions';
@@ -85,7 +85,7 @@ describe('revoked', () => {
   });
 
   test('a running draw keeps its time, and its stop total can be typed', async () => {
-    const services = await renderHeldStartTotal('0');
+    const services = await renderRecordedStartTotal('0');
     await pressButton('Start');
     services.clock.advanceTime(30_000);
 

@@ -90,7 +90,7 @@ test("moving a draw updates both sites' counts", async () => {
   await pressButton('Go back');
   await pressButton('Sites');
 
-  expect(getButton('Harbor Rd, 1 draw · last today')).toBeVisible();
+  expect(getButton('Harbor Rd, 1 draw · last tested today')).toBeVisible();
   expect(getButton('Maple St, No draws yet')).toBeVisible();
 });
 

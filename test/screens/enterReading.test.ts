@@ -111,6 +111,14 @@ test('an over-long note is kept whole and is not saved', async () => {
   expect(drawStore.listDraws()).toEqual([]);
 });
 
+test('an over-long note is named beside Save', async () => {
+  await renderStoppedDraw();
+
+  await enterText('Note', 'a'.repeat(201));
+
+  expect(screen.getByText('Shorten the note to save.')).toBeVisible();
+});
+
 test('a failed write keeps the entered values for a second attempt', async () => {
   const { drawStore } = await renderStoppedDraw();
   await enterReading('5.500');

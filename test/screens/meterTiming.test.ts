@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterReading, getButton, pressButton, queryButton, timeDraw } from '../support/actions';
 import { isScreenKeptAwake } from '../fakes/fakeKeepAwake';
+import { enterReading, getButton, pressButton, queryButton, timeDraw } from '../support/actions';
 import { renderApp, runTimers } from '../support/renderApp';
 
 function touchButton(name, timestamp) {
@@ -117,7 +117,7 @@ test('a late delivery of the Stop touch does not lengthen the draw', async () =>
   expect(screen.getByLabelText('Elapsed 00:30.0')).toBeVisible();
 });
 
-test("a screen reader's click does not reuse a cancelled touch", async () => {
+test("a screen reader's click does not reuse a canceled touch", async () => {
   const { clock } = await renderApp();
   await pressButton('Start');
   clock.advanceTime(28_000);

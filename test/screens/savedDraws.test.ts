@@ -68,7 +68,7 @@ test('a row opens its draw', async () => {
   expect(screen.getByText('Retest')).toBeVisible();
 });
 
-test('cancelling a deletion keeps the draw and closes its row', async () => {
+test('canceling a deletion keeps the draw and closes its row', async () => {
   await renderSavedDraws({ draws: [buildDraw()] });
   await swipeRowLeft(getButton(ROW_NAME));
   await pressButton('Delete');

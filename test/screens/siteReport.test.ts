@@ -7,16 +7,23 @@ import { renderApp } from '../support/renderApp';
 
 const DAY_MINUTES = 24 * 60;
 
-test('shows the latest result of each pump and grade, with status counts', async () => {
-  await openSiteReport([
-    { gpm: 8.42 },
-    { gpm: 4.62, minutesAgo: 39 },
-    { gpm: 10.62, grade: 'Premium' },
-    { gpm: 2, grade: 'Midgrade', siteId: null },
-  ]);
+const RETESTED_VISIT = [
+  { gpm: 8.42 },
+  { gpm: 4.62, minutesAgo: 39 },
+  { gpm: 10.62, grade: 'Premium' },
+  { gpm: 2, grade: 'Midgrade', siteId: null },
+];
+
+test('shows the latest result of each pump and grade', async () => {
+  await openSiteReport(RETESTED_VISIT);
 
   expect(getButton('Pump 1, Regular, 8.42 GPM, In range')).toBeVisible();
   expect(getButton('Pump 1, Premium, 10.62 GPM, Over limit')).toBeVisible();
+});
+
+test('counts the latest results by status', async () => {
+  await openSiteReport(RETESTED_VISIT);
+
   const counts = screen.getAllByText(/^\d+ (in range|slow|over limit|left to test)$/);
   expect(counts.map((count) => count.props.children)).toEqual([
     '1 in range',
@@ -92,7 +99,7 @@ test('a past visit shows its own results and offers nothing to test', async () =
     { pumpNumber: '2', grade: 'Premium', minutesAgo: DAY_MINUTES },
   ]);
 
-  await pressButton('Visit, Today · 1 draw');
+  await pressButton('Visit, Today, Jan 8 · 1 draw');
   await selectOption('Thu, Jan 7 · 2 draws');
 
   expect(getButton('Pump 1, Regular, 7.00 GPM, In range')).toBeVisible();
@@ -109,7 +116,7 @@ test('deleting the only draw of the selected visit shows the latest visit', asyn
   await pressButton('Delete');
   await pressButton('Delete draw');
 
-  expect(getButton('Visit, Today · 1 draw')).toBeVisible();
+  expect(getButton('Visit, Today, Jan 8 · 1 draw')).toBeVisible();
 });
 
 test('unassigned draws have results, but no cause and no retest', async () => {

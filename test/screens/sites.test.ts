@@ -40,9 +40,9 @@ test("shows each site's draw count and latest day", async () => {
 
   await renderSites({ sites: [maple, harbor], draws });
 
-  expect(getButton('Maple St, 2 draws · last today')).toBeVisible();
+  expect(getButton('Maple St, 2 draws · last tested today')).toBeVisible();
   expect(getButton('Harbor Rd, No draws yet')).toBeVisible();
-  expect(getButton('Unassigned, 1 draw · last Jan 6')).toBeVisible();
+  expect(getButton('Unassigned, 1 draw · last tested Jan 6')).toBeVisible();
 });
 
 test('the return key adds a site', async () => {
@@ -78,7 +78,7 @@ test('a failed write says so and keeps the typed name', async () => {
 
   await submitSiteName('Elm Ave');
 
-  expect(screen.getByText("Couldn't save site. Try again.")).toBeVisible();
+  expect(screen.getByText("Couldn't save site")).toBeVisible();
   expect(screen.getByLabelText('Site name')).toHaveDisplayValue('Elm Ave');
 });
 
@@ -99,7 +99,7 @@ test('deleting a site moves its draws to the chosen site', async () => {
   await selectOption('Harbor Rd');
   await pressButton('Delete site');
 
-  expect(getButton('Harbor Rd, 2 draws · last today')).toBeVisible();
+  expect(getButton('Harbor Rd, 2 draws · last tested today')).toBeVisible();
   expect(screen.queryByText('Maple St')).toBeNull();
 });
 

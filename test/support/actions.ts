@@ -27,7 +27,7 @@ export async function selectOption(name) {
   await runTimers();
 }
 
-/** Replaces the text of the field labelled `label`. */
+/** Replaces the text of the field labeled `label`. */
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await runTimers();

@@ -23,3 +23,8 @@ export function buildDraws(count, options = {}) {
 export function buildSite(name) {
   return { id: `site-${name}`, name, createdAt: '2027-01-01T12:00:00.000Z' };
 }
+
+export function buildSample(text, capturedAtMonotonicMs = 0) {
+  const decimalCount = text.split('.')[1]?.length ?? 0;
+  return { value: Number(text), decimalCount, capturedAtMonotonicMs };
+}

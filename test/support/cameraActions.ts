@@ -34,7 +34,7 @@ export async function submitTypedTotal(label, text) {
   await pressButton('Use');
 }
 
-export async function renderHeldStartTotal(startTotalText, offsetGal = 0) {
+export async function renderRecordedStartTotal(startTotalText, offsetGal = 0) {
   const services = await renderStartCapture({ displayText: null, offsetGal });
   await submitTypedTotal('Start total', startTotalText);
   return services;
@@ -42,7 +42,7 @@ export async function renderHeldStartTotal(startTotalText, offsetGal = 0) {
 
 /** Opens the stop capture of a 30 s draw. */
 export async function renderStopCapture(startTotalText, offsetGal = 0) {
-  const services = await renderHeldStartTotal(startTotalText, offsetGal);
+  const services = await renderRecordedStartTotal(startTotalText, offsetGal);
   await timeDraw(services.clock, 30_000);
   return services;
 }

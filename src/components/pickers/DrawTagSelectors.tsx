@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import type { Draw, DrawTags } from '@/domain/draw';
 import { getFuelName, listDistinctFuels, STANDARD_FUELS } from '@/domain/grade';
 import { UNASSIGNED_SITE, type Site } from '@/domain/site';
+import { MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
 import { SelectField } from '../SelectField';
 import { GradePickerSheet } from './GradePickerSheet';
@@ -23,6 +24,7 @@ type Props = {
 export function DrawTagSelectors({ tags, sites, draws, onAddSite, onChange }: Props) {
   const [openPicker, setOpenPicker] = useState<'site' | 'pump' | 'grade' | null>(null);
   const siteName = sites.find((site) => site.id === tags.siteId)?.name ?? UNASSIGNED_SITE.name;
+  const hasLargeText = PixelRatio.getFontScale() > MAX_DISPLAY_FONT_SCALE;
 
   function closePicker() {
     setOpenPicker(null);
@@ -38,14 +40,14 @@ export function DrawTagSelectors({ tags, sites, draws, onAddSite, onChange }: Pr
       <SelectField
         label="Site"
         value={siteName}
-        className="grow-[4] basis-20"
+        className={hasLargeText ? 'w-full' : 'grow-[8] basis-20'}
         onPress={() => setOpenPicker('site')}
       />
       <SelectField label="Pump" value={tags.pumpNumber} onPress={() => setOpenPicker('pump')} />
       <SelectField
         label="Grade"
         value={getFuelName(tags)}
-        className="min-w-24 max-w-full grow"
+        className="min-w-[90px] max-w-full grow"
         onPress={() => setOpenPicker('grade')}
       />
 

@@ -10,6 +10,7 @@ import { ScreenLayout } from '@/components/ScreenLayout';
 import { ScrollContent } from '@/components/ScrollContent';
 import { TextField } from '@/components/TextField';
 import { useTimer } from '@/contexts/TimerContext';
+import { hasOverrun } from '@/domain/totalSearch';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { ScreenProps } from '@/routes/types';
 import { formatGallons } from '@/utils/formatNumbers';
@@ -42,7 +43,8 @@ export function CameraCaptureScreen({ navigation }: ScreenProps<'CameraCapture'>
 
   const { title, label } = TEXTS[kind];
   const { text, total, isEdited, editText } = capture;
-  const isFieldVisible = isEdited || capture.isUnreadable || capture.hasCameraFault;
+  const isFieldVisible =
+    isEdited || capture.isUnreadable || capture.hasCameraFault || hasOverrun(capture.search);
   // Above a short screen's keyboard, there is room for the field and the buttons only.
   const isViewfinderVisible = !(isShortScreen && isEdited && isFieldFocused);
 
@@ -78,8 +80,10 @@ export function CameraCaptureScreen({ navigation }: ScreenProps<'CameraCapture'>
       >
         {isViewfinderVisible && (
           <ScrollContent>
+            {/* On a short screen, a notice below the viewfinder could be out of view. */}
+            {isShortScreen && <CaptureNotice capture={capture} />}
             <CaptureViewfinder capture={capture} />
-            <CaptureNotice capture={capture} />
+            {!isShortScreen && <CaptureNotice capture={capture} />}
           </ScrollContent>
         )}
         {/* Outside the scrolling area, so that the keyboard cannot cover the total. */}
@@ -87,6 +91,7 @@ export function CameraCaptureScreen({ navigation }: ScreenProps<'CameraCapture'>
           {isFieldVisible ? (
             <TextField
               autoFocus={isEdited}
+              selectTextOnFocus
               label={
                 startTotal === null ? label : `${label} (start was ${formatGallons(startTotal)})`
               }

@@ -29,6 +29,15 @@ export function CaptureNotice({ capture }: Props) {
       />
     );
   }
+  if (hasOverrun(search)) {
+    return (
+      <Notice
+        variant="warning"
+        title="The pump ran on after Stop"
+        message="Type the total it showed at Stop, or time the draw again."
+      />
+    );
+  }
   if (isUnreadable) {
     return <Notice variant="warning" title="Couldn't read the display — type the total." />;
   }
@@ -38,15 +47,6 @@ export function CaptureNotice({ capture }: Props) {
         variant="warning"
         title="Check that this is the gallons row, not the price."
         message="Gallons usually show three decimals."
-      />
-    );
-  }
-  if (hasOverrun(search)) {
-    return (
-      <Notice
-        variant="warning"
-        title="The pump ran on after Stop"
-        message="The rate would read high. Type the total it showed at Stop, or retime."
       />
     );
   }

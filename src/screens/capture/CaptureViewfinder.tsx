@@ -32,17 +32,20 @@ type Props = { capture: TotalCapture };
 export function CaptureViewfinder({ capture }: Props) {
   const { preview, cameraStatus, hasCameraFault, search, isEdited } = capture;
   const { controls, setControls } = useCameraControls();
-  const [hasRoomForControls, setHasRoomForControls] = useState(true);
-  const areControlsVisible = hasRoomForControls && !hasCameraFault;
+  const [canFitControls, setCanFitControls] = useState(true);
+  const areControlsVisible = canFitControls && !hasCameraFault;
   const isAiming = !hasCameraFault && !isEdited && !search.result;
 
-  function measureRoom({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const boxHeight = (layout.width * FRAMING_BOX.widthRatio) / FRAMING_BOX.aspectRatio;
-    setHasRoomForControls(layout.height >= boxHeight + 2 * CONTROL_HEIGHT_DP);
+    setCanFitControls(layout.height >= boxHeight + 2 * CONTROL_HEIGHT_DP);
   }
 
   return (
-    <View className={isAiming ? 'min-h-[200px] grow' : 'min-h-[104px] grow'} onLayout={measureRoom}>
+    <View
+      className={isAiming ? 'min-h-[200px] grow' : 'min-h-[104px] grow'}
+      onLayout={handleLayout}
+    >
       <Viewfinder
         preview={preview}
         cameraStatus={cameraStatus}

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -7,7 +8,7 @@ import { InstrumentPanel } from '@/components/InstrumentPanel';
 import { LedDisplay } from '@/components/LedDisplay';
 import { ScalingPressable } from '@/components/ScalingPressable';
 import { StatusPill } from '@/components/StatusPill';
-import type { TotalSample } from '@/domain/recognition';
+import { hasGallonsPrecision, type TotalSample } from '@/domain/recognition';
 import { MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
 type Props = {
@@ -18,6 +19,12 @@ type Props = {
   onEdit: () => void;
 };
 
+function TotalIndicator({ total }: Pick<Props, 'total'>) {
+  if (!total) return <StatusPill label="Looking" icon={ScanLine} color="amber" />;
+  if (hasGallonsPrecision(total)) return <StatusPill label="Read" icon={Check} color="green" />;
+  return <StatusPill label="Check" icon={TriangleAlert} color="amber" />;
+}
+
 export function TotalPanel({ label, total, isCompact, onEdit }: Props) {
   const digits = total?.value.toFixed(total.decimalCount);
   return (
@@ -26,16 +33,7 @@ export function TotalPanel({ label, total, isCompact, onEdit }: Props) {
         label={total ? `${label} ${digits}, edit` : 'Type the total'}
         onPress={onEdit}
       >
-        <InstrumentPanel
-          label={label}
-          indicator={
-            total ? (
-              <StatusPill label="Read" icon={Check} color="green" />
-            ) : (
-              <StatusPill label="Looking" icon={ScanLine} color="amber" />
-            )
-          }
-        >
+        <InstrumentPanel label={label} indicator={<TotalIndicator total={total} />}>
           <View aria-hidden className="pb-1">
             <LedDisplay
               label={label}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { advanceSearch, createTotalSearch, type TotalKind } from '@/domain/totalSearch';
+import { advanceSearch, createTotalSearch, hasOverrun, type TotalKind } from '@/domain/totalSearch';
 import { getErrorMessage } from '@/domain/validation';
 import { parseTotal } from '@/domain/volume';
 import { useTotalRecognition } from '@/hooks/useTotalRecognition';
@@ -9,7 +9,7 @@ import { formatGallons } from '@/utils/formatNumbers';
 
 const RECOGNITION_TIMEOUT_MS = 5000;
 
-/** Holds the total on the Camera Capture screen, whether recognised or typed. */
+/** Holds the total on the Camera Capture screen, whether recognized or typed. */
 export function useTotalCapture(kind: TotalKind) {
   const [search, setSearch] = useState(() => createTotalSearch(kind));
   // Null until the user edits the total. From then on, only Retake resumes the recognition.
@@ -18,7 +18,7 @@ export function useTotalCapture(kind: TotalKind) {
   const [retakeCount, setRetakeCount] = useState(0);
 
   const recognizedText = search.result && formatGallons(search.result.value);
-  const isSearching = recognizedText === null && typedText === null;
+  const isSearching = recognizedText === null && typedText === null && !hasOverrun(search);
   const { preview, cameraStatus, retryCamera } = useTotalRecognition({
     isPaused: !isSearching,
     onFrame: (sample) => setSearch((current) => advanceSearch(current, sample)),

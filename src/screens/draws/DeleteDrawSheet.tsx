@@ -1,8 +1,8 @@
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useDrawLog } from '@/contexts/DrawLogContext';
 import type { Draw } from '@/domain/draw';
-import { useWriteAttempt } from '@/hooks/useWriteAttempt';
 import { formatDrawSummary } from '@/utils/drawLabels';
+import { useWriteAttempt } from '@/utils/useWriteAttempt';
 
 type Props = { draw: Draw; onCancel: () => void; onDeleted: () => void };
 

@@ -21,7 +21,7 @@ type Props = {
   onOpenDraw: (drawId: string) => void;
 };
 
-/** A virtualised list of draws under day headings, with swipe to delete. */
+/** A virtualized list of draws under day headings, with swipe to delete. */
 export function DrawList({ draws, countLabel, header, emptyState, onOpenDraw }: Props) {
   const nowMs = useServices().clock.getWallTimeMs();
   const { getSiteName } = useDrawLog();

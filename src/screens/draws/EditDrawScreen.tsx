@@ -17,11 +17,11 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { useDrawLog } from '@/contexts/DrawLogContext';
 import { createDrawDetails, getTags, parseNote, type Draw, type DrawTags } from '@/domain/draw';
 import { useExitConfirmation } from '@/hooks/useExitConfirmation';
-import { useWriteAttempt } from '@/hooks/useWriteAttempt';
 import type { ScreenProps } from '@/routes/types';
 import { createTextSchema } from '@/utils/createTextSchema';
 import { formatDateTime } from '@/utils/formatDates';
 import { formatGpm } from '@/utils/formatNumbers';
+import { useWriteAttempt } from '@/utils/useWriteAttempt';
 
 const editDrawSchema = object({
   tags: mixed<DrawTags>().required(),

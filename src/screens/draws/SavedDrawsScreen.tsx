@@ -63,7 +63,7 @@ export function SavedDrawsScreen({ navigation }: ScreenProps<'SavedDraws'>) {
       <DrawList
         draws={listedDraws}
         countLabel={
-          listedDraws === draws
+          query.trim() === ''
             ? `${draws.length} of ${MAX_DRAW_COUNT} draws`
             : `${formatCount(listedDraws.length, 'draw')} found`
         }

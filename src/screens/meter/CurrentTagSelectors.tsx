@@ -1,10 +1,11 @@
 import { DrawTagSelectors } from '@/components/pickers/DrawTagSelectors';
 import { useDrawLog } from '@/contexts/DrawLogContext';
-import { useSettings } from '@/contexts/SettingsContext';
+
+import { useTagSelection } from './useTagSelection';
 
 /** Selects the site, pump and grade of the draw in progress, or of the next draw. */
 export function CurrentTagSelectors() {
-  const { selectedTags, selectTags } = useSettings();
+  const { selectedTags, selectTags } = useTagSelection();
   const { draws, sites, addSite } = useDrawLog();
   return (
     <DrawTagSelectors

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import type { RunningTimer } from '@/domain/timer';
@@ -13,12 +13,11 @@ type Props = { timer: RunningTimer; tagsLabel: string };
 export function LiveEstimate({ timer, tagsLabel }: Props) {
   const isShortScreen = useIsShortScreen();
   const [gpm, setGpm] = useState<number | null>(null);
-  const viewfinder = useMemo(() => <LiveViewfinder timer={timer} onEstimate={setGpm} />, [timer]);
 
   return (
     <>
       <MeterPanel timer={timer} gpmLabel="Live estimate" gpm={gpm} />
-      {viewfinder}
+      <LiveViewfinder timer={timer} onEstimate={setGpm} />
       {/* On a short screen, Stop needs the height. */}
       {!isShortScreen && (
         <AppText variant="captionStrong" numberOfLines={2} className="text-center">

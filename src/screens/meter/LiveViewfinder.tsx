@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Viewfinder } from '@/components/Viewfinder';
@@ -14,7 +14,7 @@ type Props = {
   onEstimate: (gpm: number) => void;
 };
 
-export function LiveViewfinder({ timer, onEstimate }: Props) {
+export const LiveViewfinder = memo(function LiveViewfinder({ timer, onEstimate }: Props) {
   const isShortScreen = useIsShortScreen();
   const [isLastFrameUsable, setIsLastFrameUsable] = useState(false);
   const { preview, cameraStatus } = useTotalRecognition({
@@ -34,4 +34,4 @@ export function LiveViewfinder({ timer, onEstimate }: Props) {
       />
     </View>
   );
-}
+});

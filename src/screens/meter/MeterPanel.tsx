@@ -1,9 +1,11 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { GpmDisplay } from '@/components/GpmDisplay';
 import { InstrumentPanel } from '@/components/InstrumentPanel';
 import type { TimerState } from '@/domain/timer';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { colors, MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
 import { TimerDisplay } from './TimerDisplay';
@@ -23,6 +25,7 @@ type Props = { timer: TimerState; gpmLabel?: string; gpm?: number | null };
 
 export function MeterPanel({ timer, gpmLabel = 'Flow rate', gpm = null }: Props) {
   const { label, color } = INDICATORS[timer.status];
+  const isShortScreen = useIsShortScreen();
   return (
     <InstrumentPanel
       label="Elapsed"
@@ -36,7 +39,12 @@ export function MeterPanel({ timer, gpmLabel = 'Flow rate', gpm = null }: Props)
       }
     >
       <TimerDisplay timer={timer} maxFontSize={68} />
-      <View className="mt-2 flex-row items-center gap-2 border-t border-bezel pb-1 pt-3">
+      <View
+        className={clsx(
+          'flex-row items-center gap-2 border-t border-bezel',
+          isShortScreen ? 'mt-1 pt-2' : 'mt-2 pb-1 pt-3',
+        )}
+      >
         <AppText
           aria-hidden
           variant="overline"
@@ -46,7 +54,12 @@ export function MeterPanel({ timer, gpmLabel = 'Flow rate', gpm = null }: Props)
           {gpmLabel}
         </AppText>
         <View className="flex-1">
-          <GpmDisplay label={gpmLabel} gpm={gpm} color="green" maxFontSize={32} />
+          <GpmDisplay
+            label={gpmLabel}
+            gpm={gpm}
+            color="green"
+            maxFontSize={isShortScreen ? 24 : 32}
+          />
         </View>
       </View>
     </InstrumentPanel>

@@ -4,13 +4,14 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { ShortcutChip } from '@/components/ShortcutChip';
 import { useDrawLog } from '@/contexts/DrawLogContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useSettings } from '@/contexts/SettingsContext';
 import { getFuelName } from '@/domain/grade';
 import { suggestNextDraws } from '@/domain/suggestions';
 
+import { useTagSelection } from './useTagSelection';
+
 export function NextDrawShortcuts() {
   const nowMs = useServices().clock.getWallTimeMs();
-  const { selectedTags, selectTags } = useSettings();
+  const { selectedTags, selectTags } = useTagSelection();
   const todayDraws = useDrawLog().draws.filter((draw) => isSameDay(draw.createdAt, nowMs));
   const { nextGrade, nextPump } = suggestNextDraws(todayDraws, selectedTags);
   if (!nextGrade && !nextPump) return null;

@@ -44,7 +44,7 @@ export function RecentDraws({ onOpenDraw, onSeeAll }: Props) {
         ))}
       </View>
       {draws.length === 0 && (
-        <View className="flex-row items-center gap-3 rounded-xl border border-dashed border-borderStrong px-3 py-4">
+        <View className="flex-row items-center gap-3 rounded-xl border border-dashed border-controlBorder px-3 py-4">
           <Timer size={26} color={colors.muted} />
           <AppText variant="caption" color="muted" className="flex-1">
             Nothing timed yet. Tap Start, then Stop, and enter the gallons on the pump.

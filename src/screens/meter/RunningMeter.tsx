@@ -6,7 +6,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { useDrawLog } from '@/contexts/DrawLogContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { useTimer } from '@/contexts/TimerContext';
-import { getTimingStartGal, type StartedTimer } from '@/domain/timer';
+import { getTimingStartGal, isManualDraw, type StartedTimer } from '@/domain/timer';
 import { formatDrawTags } from '@/utils/drawLabels';
 import { formatGallons } from '@/utils/formatNumbers';
 
@@ -32,7 +32,7 @@ export function RunningMeter({ timer }: Props) {
       {timer.status === 'running' && <KeepAwake />}
       <View className="shrink">
         <ScrollContent>
-          {timer.status === 'running' && timer.startTotal !== null ? (
+          {timer.status === 'running' && !isManualDraw(timer) ? (
             <LiveEstimate timer={timer} tagsLabel={tagsLabel} />
           ) : (
             <>

@@ -39,7 +39,7 @@ export function TimerButton({ label, onPress }: Props) {
   }
 
   function handlePress(event: GestureResponderEvent) {
-    // A screen reader's click has no coordinates, and must not reuse a cancelled touch.
+    // A screen reader's click has no coordinates, and must not reuse a canceled touch.
     const touchDownMs = 'pageX' in event.nativeEvent ? touchDownMsRef.current : null;
     touchDownMsRef.current = null;
     onPress(touchDownMs ?? clock.getMonotonicMs());

@@ -7,7 +7,7 @@ import { HeaderBar } from '@/components/HeaderBar';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { ScrollContent } from '@/components/ScrollContent';
 import { useSettings } from '@/contexts/SettingsContext';
-import { getFinalElapsedMs, type StoppedTimer } from '@/domain/timer';
+import { getFinalElapsedMs, isManualDraw, type StoppedTimer } from '@/domain/timer';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import type { ScreenProps } from '@/routes/types';
 
@@ -26,7 +26,7 @@ export const ReadingEditor = memo(function ReadingEditor({ timer, navigation }: 
   const isShortScreen = useIsShortScreen();
   const readingForm = useReadingForm(timer);
   const { form, measurement } = readingForm;
-  const VolumeFields = timer.startTotal === null ? ManualReadingFields : CameraTotalFields;
+  const VolumeFields = isManualDraw(timer) ? ManualReadingFields : CameraTotalFields;
 
   return (
     <ScreenLayout

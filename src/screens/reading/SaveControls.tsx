@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { useFormState } from 'react-hook-form';
 
 import { ActionButton } from '@/components/ActionButton';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -7,7 +8,7 @@ import { useDrawLog } from '@/contexts/DrawLogContext';
 import { useSettings } from '@/contexts/SettingsContext';
 import { useTimer } from '@/contexts/TimerContext';
 import { createDrawDetails } from '@/domain/draw';
-import { useWriteAttempt } from '@/hooks/useWriteAttempt';
+import { useWriteAttempt } from '@/utils/useWriteAttempt';
 
 import type { ReadingForm } from './useReadingForm';
 
@@ -22,6 +23,9 @@ export function SaveControls({ drawId, readingForm: { form, measurement } }: Pro
     failure: "Couldn't save draw",
   });
 
+  // The note's own error can be out of view.
+  const { errors } = useFormState({ control: form.control, name: 'noteText' });
+
   const submitForm = form.handleSubmit(({ noteText }) => {
     if (!measurement) return;
     const details = createDrawDetails(selectedTags, noteText);
@@ -30,7 +34,7 @@ export function SaveControls({ drawId, readingForm: { form, measurement } }: Pro
 
   return (
     <>
-      <FieldError message={errorMessage} />
+      <FieldError message={errors.noteText ? 'Shorten the note to save.' : errorMessage} />
       <ButtonRow>
         <ActionButton label="Discard" variant="secondary" onPress={resetTimer} />
         <ActionButton

@@ -2,7 +2,12 @@ import { mixed, object, string, type ObjectSchema } from 'yup';
 
 import { parseNote } from '@/domain/draw';
 import { calculateMeasurement, type Measurement, type MeterValues } from '@/domain/measurement';
-import { getFinalElapsedMs, type ReadingDraft, type StoppedTimer } from '@/domain/timer';
+import {
+  getFinalElapsedMs,
+  isManualDraw,
+  type ReadingDraft,
+  type StoppedTimer,
+} from '@/domain/timer';
 import type { Validation } from '@/domain/validation';
 import { OFFSETS_GAL, parseReading, parseTotal, type OffsetGal } from '@/domain/volume';
 import { createTextSchema } from '@/utils/createTextSchema';
@@ -12,7 +17,7 @@ const unusedFieldSchema = string().defined();
 
 /** Validates each field alone. `measureDraft` applies the rules that span several fields. */
 export function createReadingSchema(timer: StoppedTimer): ObjectSchema<ReadingDraft> {
-  const isManual = timer.startTotal === null;
+  const isManual = isManualDraw(timer);
   const totalSchema = isManual ? unusedFieldSchema : createTextSchema(parseTotal);
   return object({
     readingText: isManual ? createTextSchema(parseReading) : unusedFieldSchema,
@@ -38,7 +43,7 @@ export function createInitialDraft({
 }
 
 function parseMeterValues(draft: ReadingDraft, timer: StoppedTimer): MeterValues | null {
-  if (timer.startTotal === null) {
+  if (isManualDraw(timer)) {
     const reading = parseReading(draft.readingText);
     if (!reading.isValid) return null;
     return { mode: 'manual', readingGal: reading.value, startTotal: null, stopTotal: null };

@@ -45,7 +45,7 @@ function renderCause(cause: LikelyCause, causeIndex: number) {
 
 type Props = GridActions & { report: VisitReport; grids: ResultGrid[]; header: ReactElement };
 
-/** A virtualised list, in which each grid's grade names stay visible above its rows. */
+/** A virtualized list, in which each grid's grade names stay visible above its rows. */
 export function ReportList({ report, grids, header, ...actions }: Props) {
   function renderChange(change: FlowChange) {
     return <FlowChangeRow key={change.draw.id} change={change} onOpenDraw={actions.onOpenDraw} />;
@@ -72,7 +72,7 @@ export function ReportList({ report, grids, header, ...actions }: Props) {
       sections={sections.filter(({ data }) => data.length > 0)}
       renderItem={({ item }) => item}
       renderSectionHeader={({ section }) => (
-        <View className="min-h-10 flex-row items-end gap-1 bg-screen pb-1.5">{section.header}</View>
+        <View className="min-h-10 flex-row items-end gap-1 bg-screen py-1.5">{section.header}</View>
       )}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}

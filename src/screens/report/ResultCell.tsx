@@ -76,7 +76,7 @@ export function UntestedCell({ label, onPress }: UntestedCellProps) {
     <Pressable
       role="button"
       aria-label={`Test ${label}`}
-      className={clsx(CELL_CLASSES, 'border-dashed border-borderStrong active:bg-accentTint')}
+      className={clsx(CELL_CLASSES, 'border-dashed border-controlBorder active:bg-accentTint')}
       onPress={onPress}
     >
       <AppText

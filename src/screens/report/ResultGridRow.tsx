@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { getPumpNumberVariant } from '@/components/getPumpNumberVariant';
 import { getFuelName, type Fuel } from '@/domain/grade';
 import type { GridRow } from '@/domain/resultGrid';
 import { MAX_DISPLAY_FONT_SCALE } from '@/theme';
@@ -8,7 +9,6 @@ import { MAX_DISPLAY_FONT_SCALE } from '@/theme';
 import { ResultCell, UntestedCell } from './ResultCell';
 
 const PUMP_COLUMN_CLASSES = 'w-12 text-center';
-const MAX_LARGE_LABEL_LENGTH = 3;
 
 export function ResultGridHeader({ fuels }: { fuels: Fuel[] }) {
   return ['Pump', ...fuels.map(getFuelName)].map((label, columnIndex) => (
@@ -37,7 +37,7 @@ export function ResultGridRow({ row: { pumpNumber, cells }, onOpenDraw, onTest }
     <View className="flex-row gap-1 pb-1">
       <AppText
         aria-hidden
-        variant={pumpNumber.length > MAX_LARGE_LABEL_LENGTH ? 'unit' : 'heading'}
+        variant={getPumpNumberVariant(pumpNumber)}
         maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         className={`${PUMP_COLUMN_CLASSES} self-center`}
       >

@@ -6,7 +6,7 @@ import { OptionRow } from '@/components/OptionRow';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SelectField } from '@/components/SelectField';
 import { useServices } from '@/contexts/ServicesContext';
-import { formatDay } from '@/utils/formatDates';
+import { formatDayWithDate } from '@/utils/formatDates';
 import { formatCount } from '@/utils/formatNumbers';
 import type { DrawDay } from '@/utils/groupDrawsByDay';
 
@@ -17,7 +17,7 @@ export function VisitSelector({ visits, selectedVisit, onSelect }: Props) {
   const [isOpen, setIsOpen] = useState(false);
 
   function formatVisit({ dayStartMs, draws }: DrawDay): string {
-    return `${formatDay(dayStartMs, nowMs)} · ${formatCount(draws.length, 'draw')}`;
+    return `${formatDayWithDate(dayStartMs, nowMs)} · ${formatCount(draws.length, 'draw')}`;
   }
 
   function selectVisit({ dayStartMs }: DrawDay) {

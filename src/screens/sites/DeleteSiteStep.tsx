@@ -6,8 +6,8 @@ import { ConfirmActions } from '@/components/ConfirmActions';
 import { SiteOptionList } from '@/components/pickers/SiteOptionList';
 import { useDrawLog } from '@/contexts/DrawLogContext';
 import type { Site } from '@/domain/site';
-import { useWriteAttempt } from '@/hooks/useWriteAttempt';
 import { formatCount } from '@/utils/formatNumbers';
+import { useWriteAttempt } from '@/utils/useWriteAttempt';
 
 type Props = { site: Site; otherSites: Site[]; onClose: () => void };
 

@@ -8,7 +8,6 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { SiteNameForm } from '@/components/SiteNameForm';
 import { useDrawLog } from '@/contexts/DrawLogContext';
 import type { Site } from '@/domain/site';
-import { showToast } from '@/utils/showToast';
 
 import { DeleteSiteStep } from './DeleteSiteStep';
 
@@ -22,7 +21,6 @@ export function SiteActionsSheet({ site, onClose }: Props) {
 
   function handleRename(name: string) {
     renameSite(site.id, name);
-    showToast('success', 'Site renamed');
     onClose();
   }
 
@@ -31,12 +29,17 @@ export function SiteActionsSheet({ site, onClose }: Props) {
       {step === 'menu' && (
         <ScrollContent>
           <ActionButton
-            label="Delete"
+            label="Rename"
             variant="secondary"
+            icon={Pencil}
+            onPress={() => setStep('rename')}
+          />
+          <ActionButton
+            label="Delete"
+            variant="danger"
             icon={Trash}
             onPress={() => setStep('delete')}
           />
-          <ActionButton label="Rename" icon={Pencil} onPress={() => setStep('rename')} />
         </ScrollContent>
       )}
       {step === 'rename' && (

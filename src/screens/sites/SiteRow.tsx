@@ -21,7 +21,7 @@ function formatActivity(draws: Draw[], nowMs: number): string {
 
   const { createdAt } = latestDraw;
   const latestDay = isSameDay(createdAt, nowMs) ? 'today' : formatShortDate(createdAt, nowMs);
-  return `${formatCount(draws.length, 'draw')} · last ${latestDay}`;
+  return `${formatCount(draws.length, 'draw')} · last tested ${latestDay}`;
 }
 
 type Props = {

@@ -16,7 +16,6 @@ import { SiteNameForm } from '@/components/SiteNameForm';
 import { useDrawLog } from '@/contexts/DrawLogContext';
 import { filterBySiteName, UNASSIGNED_SITE, type Site } from '@/domain/site';
 import type { ScreenProps } from '@/routes/types';
-import { showToast } from '@/utils/showToast';
 
 import { SiteActionsSheet } from './SiteActionsSheet';
 import { SiteRow } from './SiteRow';
@@ -29,11 +28,15 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
   const hasUnassignedDraws = draws.some((draw) => draw.siteId === null);
   const rows = hasUnassignedDraws ? [UNASSIGNED_SITE, ...sites] : sites;
 
+  function openSiteForm() {
+    Keyboard.dismiss();
+    setIsAddingSite(true);
+  }
+
   function handleAddSite(name: string) {
     addSite(name);
     setQuery('');
     setIsAddingSite(false);
-    showToast('success', 'Site added');
   }
 
   const openReport = useCallback(
@@ -49,7 +52,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
   return (
     <ScreenLayout
       header={<HeaderBar title="Sites" onBack={() => navigation.goBack()} />}
-      footer={<ActionButton label="Add site" icon={Plus} onPress={() => setIsAddingSite(true)} />}
+      footer={<ActionButton label="Add site" icon={Plus} onPress={openSiteForm} />}
     >
       {(sites.length >= MIN_SEARCHABLE_SITE_COUNT || query !== '') && (
         <View className="px-4 pt-3">

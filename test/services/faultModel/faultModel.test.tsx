@@ -1,8 +1,9 @@
 import { renderHook } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 
-import { AppProviders, loadLaunchState } from '@/contexts/AppProviders';
+import { AppProviders } from '@/contexts/AppProviders';
 import { useDrawLog } from '@/contexts/DrawLogContext';
+import { loadLaunchState } from '@/contexts/launchState';
 import { useSettings } from '@/contexts/SettingsContext';
 import { useTimer } from '@/contexts/TimerContext';
 import { getElapsedMs } from '@/domain/timer';

@@ -28,7 +28,7 @@ export function CameraIllustration() {
           stroke={colors.muted}
           strokeWidth={2.5}
         />
-        <Path d="M41 10H59" stroke={colors.borderStrong} strokeWidth={4} />
+        <Path d="M41 10H59" stroke={colors.controlBorder} strokeWidth={4} />
         <Rect x={6} y={19} width={88} height={78} rx={6} fill={colors.bezel} />
         <LcdRow transform="translate(12 43) scale(0.704)" text={EXAMPLE_READING_TEXT} />
         <Rect

@@ -14,7 +14,7 @@ export function PrimingIllustration() {
   return (
     <IllustrationFrame description="A nozzle rests against the neck of a test can and fills it. The hose is full of fuel, with no air.">
       <Ground y={180} />
-      <Path d={HOSE_PATH} stroke={colors.borderStrong} strokeWidth={11} />
+      <Path d={HOSE_PATH} stroke={colors.controlBorder} strokeWidth={11} />
       <Path d={HOSE_PATH} stroke={colors.amber} strokeWidth={4} />
       <Nozzle transform="translate(74 32)" />
       <TestCan transform="translate(69 60)" isFilling />

@@ -19,7 +19,7 @@ export function StartPointIllustration() {
       <Path
         id="axes"
         d="M26 47 30 42 34 47M30 42V160H322M317 156 322 160 317 164"
-        stroke={colors.borderStrong}
+        stroke={colors.controlBorder}
       />
       <Path d="M98 52V160" stroke={colors.text} strokeDasharray="3 5" />
       <Path d={RAMP_PATH} stroke={colors.amber} strokeWidth={4} />

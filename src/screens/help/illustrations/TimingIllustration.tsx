@@ -29,7 +29,7 @@ function TimerEvent({ x, caption, gallonsText, buttonLabel, color }: TimerEventP
         height={46}
         rx={8}
         fill={colors.bezel}
-        stroke={colors.borderStrong}
+        stroke={colors.controlBorder}
       />
       <LcdRow transform="translate(-46 45) scale(0.852)" text={gallonsText} />
       <Path id="arrow" d="M0 95V118M-6 112 0 118 6 112" stroke={colors[color]} strokeWidth={2.5} />

@@ -14,7 +14,7 @@ export function Dispenser({ transform }: Props) {
       <Path
         id="hose"
         d="M106 16C106 60 119 84 119 116C119 146 95 146 95 116"
-        stroke={colors.borderStrong}
+        stroke={colors.controlBorder}
         strokeWidth={4}
       />
       <Path id="breakaway" d="M106.4 28 107.4 39" stroke={colors.muted} strokeWidth={6} />

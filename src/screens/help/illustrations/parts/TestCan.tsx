@@ -14,7 +14,7 @@ export function TestCan({ transform, isFilling }: Props) {
       <Path
         id="handle"
         d="M-36 72H-42V38Q-42 28-32 28H32Q42 28 42 38V72H36"
-        stroke={colors.borderStrong}
+        stroke={colors.controlBorder}
         strokeWidth={3}
       />
       <Path

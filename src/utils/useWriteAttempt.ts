@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
-import { showToast } from '@/utils/showToast';
+import { showToast } from './showToast';
 
 type Messages = { success: string; failure: string };
 
@@ -21,7 +20,6 @@ export function useWriteAttempt(messages: Messages): WriteAttempt {
       write();
     } catch {
       setErrorMessage(messages.failure);
-      AccessibilityInfo.announceForAccessibility(messages.failure);
       return false;
     }
     showToast('success', messages.success);
