@@ -74,7 +74,7 @@ export function DrawRow({ draw, siteName, timeLabel, ...pressableProps }: Props)
         <AppText variant="strong" numberOfLines={1}>
           {siteName}
         </AppText>
-        <AppText variant="caption" color="muted" numberOfLines={2}>
+        <AppText variant="caption" color="muted">
           {getFuelName(draw)} · {timeLabel}
         </AppText>
       </View>
