@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_DISPLAY_FONT_SCALE } from '@/theme';
+
 import { AppText } from './AppText';
 
 export function InstrumentBezel({ children }: PropsWithChildren) {
@@ -17,7 +19,12 @@ export function InstrumentPanel({ label, indicator, children }: Props) {
     <InstrumentBezel>
       <View className="gap-1.5 rounded-xl bg-glass px-3.5 py-2.5">
         <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-2">
-          <AppText aria-hidden variant="overline" color="muted">
+          <AppText
+            aria-hidden
+            variant="overline"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+            color="muted"
+          >
             {label}
           </AppText>
           {indicator}

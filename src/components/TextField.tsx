@@ -63,7 +63,12 @@ export function TextField({
 
   return (
     <View className="gap-1">
-      <AppText aria-hidden variant="label" color="muted">
+      <AppText
+        aria-hidden
+        variant="label"
+        color="muted"
+        maxFontSizeMultiplier={variantProps.maxFontSizeMultiplier}
+      >
         {label}
       </AppText>
       <TextInput

@@ -9,7 +9,7 @@ type Props = { netGal: number | undefined };
 export function NetVolumeField({ netGal }: Props) {
   return (
     <View accessible className="gap-1">
-      <AppText variant="label" color="muted">
+      <AppText variant="label" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE} color="muted">
         Gallons timed
       </AppText>
       <View className="min-h-[60px] items-end justify-center rounded-xl border border-border bg-card px-3">
