@@ -23,15 +23,37 @@ type Props = {
   onPress: () => void;
 };
 
-/** In a `ButtonRow`, a filled button takes most of the free width. */
-export function ActionButton({
+/** Memoized apart from the button, whose `onPress` is usually a new function on every render. */
+const ButtonContent = memo(function ButtonContent({
   label,
   variant = 'primary',
   icon: Icon,
   isDisabled,
-  onPress,
-}: Props) {
+}: Omit<Props, 'onPress'>) {
   const { className, color } = isDisabled ? DISABLED_APPEARANCE : VARIANTS[variant];
+  return (
+    <View
+      className={clsx(
+        'min-h-14 flex-row items-center justify-center gap-2 rounded-xl border px-4 py-2',
+        className,
+      )}
+    >
+      {Icon && <Icon size={22} strokeWidth={2.25} color={colors[color]} />}
+      <AppText
+        variant="heading"
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+        color={color}
+        className="shrink text-center"
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+});
+
+/** In a `ButtonRow`, a filled button takes most of the free width. */
+export function ActionButton({ onPress, ...contentProps }: Props) {
+  const { label, variant, isDisabled } = contentProps;
   return (
     <ScalingPressable
       label={label}
@@ -39,22 +61,7 @@ export function ActionButton({
       isDisabled={isDisabled}
       onPress={onPress}
     >
-      <View
-        className={clsx(
-          'min-h-14 flex-row items-center justify-center gap-2 rounded-xl border px-4 py-2',
-          className,
-        )}
-      >
-        {Icon && <Icon size={22} strokeWidth={2.25} color={colors[color]} />}
-        <AppText
-          variant="heading"
-          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-          color={color}
-          className="shrink text-center"
-        >
-          {label}
-        </AppText>
-      </View>
+      <ButtonContent {...contentProps} />
     </ScalingPressable>
   );
 }

@@ -129,6 +129,9 @@ export const REPORT_STYLES = html`
       font-size: 13px;
       line-height: 1.25;
     }
+    .summary + p {
+      margin-top: 6px;
+    }
     .summary b {
       font-size: 20px;
     }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import {
   enterReading,
@@ -165,6 +166,15 @@ test('closing and then keeping the draw leaves the reading in place', async () =
   await pressButton('Keep draw');
 
   expect(screen.getByLabelText('Gallons on the pump')).toHaveDisplayValue('4');
+});
+
+test("Android's back button asks before dropping the draw", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderStoppedDraw();
+
+  act(() => void addBackListener.mock.calls.some(([, handleBackPress]) => handleBackPress()));
+
+  expect(screen.getByText('Discard this draw?')).toBeVisible();
 });
 
 test('closing and then discarding the draw returns to the Meter', async () => {

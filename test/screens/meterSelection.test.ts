@@ -78,7 +78,7 @@ test('the pump picker accepts a typed label', async () => {
   await pressButton('Pump, 1');
 
   await enterText('Other pump number', '2a');
-  await pressButton('Use this pump');
+  await pressButton('Use this number');
 
   expect(getButton('Pump, 2A')).toBeVisible();
 });
@@ -87,7 +87,7 @@ test('the pump picker requires a pump number', async () => {
   await renderApp();
   await pressButton('Pump, 1');
 
-  await pressButton('Use this pump');
+  await pressButton('Use this number');
 
   expect(screen.getByText('Pump number is required.')).toBeVisible();
 });

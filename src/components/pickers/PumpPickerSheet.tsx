@@ -28,7 +28,7 @@ export function PumpPickerSheet({ selectedPumpNumber, onSelect, onClose }: Props
           label="Other pump number"
           placeholder="Such as 2A"
           initialText={PRESET_PUMP_NUMBERS.includes(selectedPumpNumber) ? '' : selectedPumpNumber}
-          submitLabel="Use this pump"
+          submitLabel="Use this number"
           parseText={parsePumpNumber}
           onSubmit={onSelect}
         />
