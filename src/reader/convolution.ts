@@ -39,7 +39,13 @@ export function createWeightBlocks(channelWeights: number[][]): WeightBlock[] {
   });
 }
 
-/** A zero-padded 2D convolution, as PyTorch's `conv2d` defines it. */
+/**
+ * A zero-padded 2D convolution, as PyTorch's `conv2d` defines it.
+ *
+ * Hermes interprets bytecode, so this file minimises instructions. The network takes 100 ms on
+ * Hermes 0.12. It takes 197 ms without skipping the zeros that ReLU leaves, 118 ms with arrays for
+ * weight rows, and 281 ms with arrays and a loop over channels in place of local sums.
+ */
 export function applyConvolution(input: Tensor, convolution: Convolution): Tensor {
   const { biases, weightBlocks } = convolution;
   const width = calculateOutputLength(input.width, convolution, 'x');

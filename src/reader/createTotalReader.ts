@@ -15,7 +15,7 @@ const MIN_FRAME_HEIGHT = 16;
 /** The zoom of each pass after the first, as the ratio of digit height to input height. */
 const DIGIT_HEIGHT_RATIOS = [0.72, 0.64, 0.8];
 /** A reading with this confidence needs no further pass. */
-const CONCLUSIVE_CONFIDENCE = 0.98;
+const CONCLUSIVE_CONFIDENCE = 0.96;
 
 /** Creates the seven-segment display reader. Its weights are decoded on the first read. */
 export function createTotalReader(): TotalReader {

@@ -3,14 +3,12 @@ import type { Layer } from './loadLayers';
 import type { Tensor } from './networkFormat';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
-/** A whole pass in one task would block the JavaScript thread for about 100 ms on Hermes. */
-const LAYERS_PER_TASK = 3;
-
 /** Runs `input` through `layers`, the exported form of tools/reader-training/model.py. */
 export async function runNetwork(layers: Layer[], input: Tensor): Promise<Tensor> {
   let tensor = input;
-  for (const [layerIndex, layer] of layers.entries()) {
-    if (layerIndex % LAYERS_PER_TASK === 0) await yieldToEventLoop();
+  for (const layer of layers) {
+    // A layer over several rows is slow enough on Hermes to need its own task.
+    if (tensor.height > 1) await yieldToEventLoop();
     tensor = applyLayer(tensor, layer);
   }
   return tensor;

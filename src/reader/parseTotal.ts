@@ -4,7 +4,9 @@ import { DECIMAL_MARK } from './networkFormat';
 import type { RowPoint } from './region';
 import type { Reading } from './selectReading';
 
-const MIN_CONFIDENCE = 0.7;
+const MIN_CONFIDENCE = 0.8;
+/** A truncated total feeds only the live estimate and is never saved. */
+const MIN_TRUNCATED_CONFIDENCE = 0.6;
 
 /** Three or more digits, or two around a decimal mark. Anything shorter is usually print. */
 const TOTAL_PATTERN = /^(\d{3,}|\d+\.\d+)$/;
@@ -15,13 +17,14 @@ const TOTAL_PATTERN = /^(\d{3,}|\d+\.\d+)$/;
 const MIN_LEFT_CLEARANCE = 0.38;
 /** A 1 lights only the right side of its cell, so its centre is already clear of the segments. */
 const MIN_LEFT_CLEARANCE_OF_ONE = 0;
-/** Applies below MIN_USUAL_DECIMAL_COUNT, where the number has probably lost its last digits. */
-const MIN_RIGHT_CLEARANCE = 0.55;
+const MIN_RIGHT_CLEARANCE = 0.27;
+/** A number with fewer decimals than usual that ends near the edge has probably lost the rest. */
+const MIN_RIGHT_CLEARANCE_OF_FEW_DECIMALS = 0.55;
 const MIN_USUAL_DECIMAL_COUNT = 2;
 
 /**
  * Returns null unless `reading` is a complete number, read with enough confidence. `rowPoints`
- * locate its symbols from left to right.
+ * locate its symbols.
  */
 export function parseTotal(
   reading: Reading,
@@ -29,16 +32,21 @@ export function parseTotal(
   frameWidth: number,
 ): RecognizedTotal | null {
   const { text, confidence, isTruncated } = reading;
-  const firstPoint = rowPoints[0];
-  const lastPoint = rowPoints[rowPoints.length - 1];
-  if (confidence < MIN_CONFIDENCE || !TOTAL_PATTERN.test(text) || !firstPoint || !lastPoint)
-    return null;
+  if (confidence < (isTruncated ? MIN_TRUNCATED_CONFIDENCE : MIN_CONFIDENCE)) return null;
+  if (!TOTAL_PATTERN.test(text) || !isClearOfEdges(text, rowPoints, frameWidth)) return null;
+  return { value: Number(text), decimalCount: countDecimals(text), confidence, isTruncated };
+}
 
-  const decimalCount = text.split(DECIMAL_MARK)[1]?.length ?? 0;
-  const minLeftClearance = text.startsWith('1') ? MIN_LEFT_CLEARANCE_OF_ONE : MIN_LEFT_CLEARANCE;
-  const minRightClearance = decimalCount < MIN_USUAL_DECIMAL_COUNT ? MIN_RIGHT_CLEARANCE : 0;
-  if (firstPoint.x < minLeftClearance * firstPoint.digitHeight) return null;
-  if (frameWidth - lastPoint.x < minRightClearance * lastPoint.digitHeight) return null;
+function isClearOfEdges(text: string, rowPoints: RowPoint[], frameWidth: number): boolean {
+  const hasFewDecimals = countDecimals(text) < MIN_USUAL_DECIMAL_COUNT;
+  const leftClearance = text.startsWith('1') ? MIN_LEFT_CLEARANCE_OF_ONE : MIN_LEFT_CLEARANCE;
+  const rightClearance = hasFewDecimals ? MIN_RIGHT_CLEARANCE_OF_FEW_DECIMALS : MIN_RIGHT_CLEARANCE;
+  return rowPoints.every(
+    ({ x, digitHeight }) =>
+      x >= leftClearance * digitHeight && frameWidth - x >= rightClearance * digitHeight,
+  );
+}
 
-  return { value: Number(text), decimalCount, confidence, isTruncated };
+function countDecimals(text: string): number {
+  return text.split(DECIMAL_MARK)[1]?.length ?? 0;
 }

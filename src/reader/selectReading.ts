@@ -23,18 +23,16 @@ export function selectReading(passes: TextProbabilities[]): Reading {
  * supports the result. Returns null unless a later digit is probably changing.
  */
 function selectRunningReading(best: Reading, candidates: Reading[]): Reading | null {
-  const truncatedText = truncateToTenths(best.text);
-  if (truncatedText === null) return null;
-  const agreeing = candidates.filter(({ text }) => truncateToTenths(text) === truncatedText);
-  const changing = agreeing.filter(({ text }) => text.includes(CHANGING_DIGIT));
-  if (sumConfidences(changing) < MIN_RUNNING_PROBABILITY) return null;
-  return { text: truncatedText, confidence: sumConfidences(agreeing), isTruncated: true };
-}
-
-/** Converts "4.71~" to "4.700". Returns null unless `text` has three decimals. */
-function truncateToTenths(text: string): string | null {
-  const match = THOUSANDTHS_PATTERN.exec(text);
-  return match && `${match[1]}00`;
+  const leadingText = THOUSANDTHS_PATTERN.exec(best.text)?.[1];
+  if (leadingText === undefined) return null;
+  const agreeingReadings = candidates.filter(({ text }) => text.startsWith(leadingText));
+  const changingReadings = agreeingReadings.filter(({ text }) => text.includes(CHANGING_DIGIT));
+  if (sumConfidences(changingReadings) < MIN_RUNNING_PROBABILITY) return null;
+  return {
+    text: `${leadingText}00`,
+    confidence: sumConfidences(agreeingReadings),
+    isTruncated: true,
+  };
 }
 
 function sumConfidences(readings: Reading[]): number {
