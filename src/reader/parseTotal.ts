@@ -4,9 +4,8 @@ import { DECIMAL_MARK } from './networkFormat';
 import type { RowPoint } from './region';
 import type { Reading } from './selectReading';
 
-const MIN_CONFIDENCE = 0.8;
-/** A truncated total feeds only the live estimate and is never saved. */
-const MIN_TRUNCATED_CONFIDENCE = 0.6;
+/** docs/reader.md lists the exact and wrong rates at other thresholds. */
+const MIN_CONFIDENCE = 0.65;
 
 /** Three or more digits, or two around a decimal mark. Anything shorter is usually print. */
 const TOTAL_PATTERN = /^(\d{3,}|\d+\.\d+)$/;
@@ -32,7 +31,7 @@ export function parseTotal(
   frameWidth: number,
 ): RecognizedTotal | null {
   const { text, confidence, isTruncated } = reading;
-  if (confidence < (isTruncated ? MIN_TRUNCATED_CONFIDENCE : MIN_CONFIDENCE)) return null;
+  if (confidence < MIN_CONFIDENCE) return null;
   if (!TOTAL_PATTERN.test(text) || !isClearOfEdges(text, rowPoints, frameWidth)) return null;
   return { value: Number(text), decimalCount: countDecimals(text), confidence, isTruncated };
 }
