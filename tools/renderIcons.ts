@@ -5,7 +5,7 @@ import path from 'node:path';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { PNG } from 'pngjs';
 
-/** A centred SVG. `scale` is its width as a fraction of the output width. */
+/** A centered SVG. `scale` is its width as a fraction of the output width. */
 type Layer = { svgFileName: string; scale: number };
 type Icon = { pngFileName: string; hasAlpha: boolean; layers: Layer[] };
 

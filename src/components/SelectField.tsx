@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 
 import { colors } from '@/theme';
@@ -7,6 +8,25 @@ import { colors } from '@/theme';
 import { AppText } from './AppText';
 
 type Props = { label: string; value: string; className?: string; onPress: () => void };
+
+const SelectFieldContent = memo(function SelectFieldContent({
+  label,
+  value,
+}: Pick<Props, 'label' | 'value'>) {
+  return (
+    <>
+      <View className="flex-row items-center justify-between gap-1">
+        <AppText variant="label" color="muted">
+          {label}
+        </AppText>
+        <ChevronDown size={16} color={colors.muted} />
+      </View>
+      <AppText variant="strong" numberOfLines={1}>
+        {value}
+      </AppText>
+    </>
+  );
+});
 
 /** Shows the current value of a picker and opens it. */
 export function SelectField({ label, value, className, onPress }: Props) {
@@ -25,15 +45,7 @@ export function SelectField({ label, value, className, onPress }: Props) {
       )}
       onPress={handlePress}
     >
-      <View className="flex-row items-center justify-between gap-1">
-        <AppText variant="label" color="muted">
-          {label}
-        </AppText>
-        <ChevronDown size={16} color={colors.muted} />
-      </View>
-      <AppText variant="strong" numberOfLines={1}>
-        {value}
-      </AppText>
+      <SelectFieldContent label={label} value={value} />
     </Pressable>
   );
 }

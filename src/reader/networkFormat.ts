@@ -7,7 +7,7 @@ export const INPUT_CHANNEL_COUNT = 2;
 /** The network makes one prediction for each of this many vertical strips of its input. */
 export const COLUMN_COUNT = 36;
 
-/** No symbol is centred in the column. */
+/** No symbol is centered in the column. */
 export const BLANK = '_';
 /** A decimal point or a decimal comma. */
 export const DECIMAL_MARK = '.';

@@ -1,7 +1,7 @@
 import { INPUT_CHANNEL_COUNT, type Tensor } from './networkFormat';
 import { applyBoxBlur, type Plane } from './plane';
 
-/** Every normalised value is strictly between -INPUT_LIMIT and INPUT_LIMIT. */
+/** Every normalized value is strictly between -INPUT_LIMIT and INPUT_LIMIT. */
 export const INPUT_LIMIT = 4;
 
 /** Added before the logarithm, so that noise near black is not amplified without bound. */

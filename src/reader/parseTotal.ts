@@ -11,10 +11,10 @@ const MIN_CONFIDENCE = 0.65;
 const TOTAL_PATTERN = /^(\d{3,}|\d+\.\d+)$/;
 
 // The network reports an edge that passes through a digit, but it cannot see one that passes
-// between two digits. These clearances, in digit heights from the centre of the outermost digit
+// between two digits. These clearances, in digit heights from the center of the outermost digit
 // to the edge of the frame, reject most such frames.
 const MIN_LEFT_CLEARANCE = 0.38;
-/** A 1 lights only the right side of its cell, so its centre is already clear of the segments. */
+/** A 1 lights only the right side of its cell, so its center is already clear of the segments. */
 const MIN_LEFT_CLEARANCE_OF_ONE = 0;
 const MIN_RIGHT_CLEARANCE = 0.27;
 /** A number with fewer decimals than usual that ends near the edge has probably lost the rest. */

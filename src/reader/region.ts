@@ -13,7 +13,7 @@ export type Region = {
   slope: number;
 };
 
-/** A point on the centre line of a row of digits and the digit height there, in frame pixels. */
+/** A point on the center line of a row of digits and the digit height there, in frame pixels. */
 export type RowPoint = { x: number; y: number; digitHeight: number };
 
 /** In digit heights. The margin has room for a digit that the previous pass missed. */
@@ -25,7 +25,7 @@ export function createFrameRegion({ width, height }: GrayscaleFrame): Region {
 }
 
 /**
- * Returns the region in which the row through `rowPoints` is level and centred, and its digits
+ * Returns the region in which the row through `rowPoints` is level and centered, and its digits
  * take up `digitHeightRatio` of the height. The region never extends past the left or right edge
  * of the frame, so a digit that the frame cuts is also cut in the region.
  */

@@ -2,7 +2,7 @@ import { decodeJpegFrame } from '@/reader/decodeJpegFrame';
 
 import { encodeJpeg } from './encodeJpeg';
 
-test('returns one luma byte for each pixel of a colour JPEG', () => {
+test('returns one luma byte for each pixel of a color JPEG', () => {
   const redJpeg = encodeJpeg(
     { width: 12, height: 5, pixels: new Uint8Array(60).fill(255) },
     [1, 0, 0],

@@ -2,7 +2,7 @@ import { encode } from 'jpeg-js';
 
 import type { GrayscaleFrame } from '@/services/types';
 
-/** Encodes `frame` as a colour JPEG. `tint` scales its red, green and blue. */
+/** Encodes `frame` as a color JPEG. `tint` scales its red, green and blue. */
 export function encodeJpeg(
   { width, height, pixels }: GrayscaleFrame,
   tint = [1, 1, 1],

@@ -10,7 +10,7 @@ function fitRegion(...points: [x: number, y: number][]) {
   );
 }
 
-test('centres a level row with a margin on each side', () => {
+test('centers a level row with a margin on each side', () => {
   expect(fitRegion([200, 70], [300, 70])).toEqual({
     left: 130,
     top: 20,

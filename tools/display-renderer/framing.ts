@@ -39,7 +39,7 @@ export function sampleFraming(random: Random, row: Row, frameSize: Size): Projec
   };
 }
 
-/** Perspective, skew and rotation about the centre of the row. */
+/** Perspective, skew and rotation about the center of the row. */
 function samplePose(random: Random, { litBounds }: Row): (point: Point) => Point {
   const isOblique = random.sampleBoolean(0.2);
   const tiltRadians = random.sampleNormal(isOblique ? 0.11 : 0.03);

@@ -118,7 +118,7 @@ function createSquareShapes(style: GlyphStyle): BaseShapes {
   };
 }
 
-/** Returns the dot, and the tail if the mark is a comma, centred on x = 0. */
+/** Returns the dot, and the tail if the mark is a comma, centered on x = 0. */
 export function createDecimalMark(style: GlyphStyle): Polygon[] {
   const radius = style.markSize / 2;
   const bottom = 1 + style.markDescent;

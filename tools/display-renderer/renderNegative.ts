@@ -17,7 +17,7 @@ export function renderNegative(random: Random, frameSize: Size): GrayscaleFrame 
   const inkLevel = sampleInkLevel(random, backgroundLevel);
   const tilt = random.sampleNormal(0.06);
   const context = createContext(frameSize, backgroundLevel);
-  // The origin is the centre of the frame and the unit is its height.
+  // The origin is the center of the frame and the unit is its height.
   const surface: Surface = {
     context,
     project: ([x, y]) => [width / 2 + height * (x - tilt * y), height * (0.5 + y + tilt * x)],

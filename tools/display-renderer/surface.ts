@@ -11,7 +11,7 @@ export type Surface = { context: SKRSContext2D; project: Projection };
 export const MAX_LUMA = 255;
 const BYTES_PER_RGBA_PIXEL = 4;
 
-/** Returns the CSS colour of a gray `level` from 0 (black) to 1 (white). */
+/** Returns the CSS color of a gray `level` from 0 (black) to 1 (white). */
 export function formatGray(level: number, opacity = 1): string {
   const luma = Math.round(clampValue(level, 0, 1) * MAX_LUMA);
   return `rgba(${luma},${luma},${luma},${opacity.toFixed(3)})`;

@@ -13,8 +13,8 @@ from torch import Tensor
 @dataclass(frozen=True)
 class Batch:
     inputs: Tensor  # (batch, channels, height, width)
-    column_classes: Tensor  # (batch, columns), 0 where no symbol is centred
-    column_geometry: Tensor  # (batch, columns, 2): row centre and log digit height
+    column_classes: Tensor  # (batch, columns), 0 where no symbol is centered
+    column_geometry: Tensor  # (batch, columns, 2): row center and log digit height
 
 
 class Dataset:

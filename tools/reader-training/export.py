@@ -19,7 +19,7 @@ MAX_INT8 = 127
 
 
 def fold_batch_norm(layer: Layer) -> None:
-    """Replace the layer's batch normalisation with an equivalent weight and bias."""
+    """Replace the layer's batch normalization with an equivalent weight and bias."""
     norm = layer.batch_norm
     if norm is None:
         return

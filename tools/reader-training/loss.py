@@ -10,7 +10,7 @@ from model import GEOMETRY_CHANNEL_COUNT
 GEOMETRY_WEIGHT = 4.0
 GEOMETRY_SMOOTH_L1_BETA = 0.05
 
-# CTC accepts a symbol in any column. Cross-entropy at the rendered centres anchors the alignment
+# CTC accepts a symbol in any column. Cross-entropy at the rendered centers anchors the alignment
 # at first, then stays weak so that it does not compete with CTC.
 INITIAL_ALIGNMENT_WEIGHT = 0.7
 FINAL_ALIGNMENT_WEIGHT = 0.03
@@ -42,7 +42,7 @@ def calculate_loss(outputs: Tensor, batch: Batch, step_index: int) -> tuple[Tens
 
 
 def calculate_geometry_loss(predicted_geometry: Tensor, batch: Batch) -> Tensor:
-    """Score the column of each symbol and its two neighbours, where CTC may also emit it."""
+    """Score the column of each symbol and its two neighbors, where CTC may also emit it."""
     sample_indexes, column_indexes = torch.split(batch.column_classes.nonzero(), 1, dim=1)
     last_column_index = predicted_geometry.shape[1] - 1
     neighbor_indexes = (column_indexes + torch.tensor([-1, 0, 1])).clamp(0, last_column_index)

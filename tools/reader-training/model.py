@@ -6,7 +6,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-# Each column predicts the row centre and the log digit height after its class logits.
+# Each column predicts the row center and the log digit height after its class logits.
 GEOMETRY_CHANNEL_COUNT = 2
 
 
@@ -41,7 +41,7 @@ HIDDEN_LAYER_SPECS = (
 
 
 class Layer(nn.Module):
-    """A convolution. Batch normalisation precedes a ReLU; the output layer has a bias instead."""
+    """A convolution. Batch normalization precedes a ReLU; the output layer has a bias instead."""
 
     def __init__(self, input_channel_count: int, spec: LayerSpec) -> None:
         super().__init__()

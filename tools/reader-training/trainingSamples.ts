@@ -10,9 +10,9 @@ import { createRandom, type Random } from '../display-renderer/random';
 import type { LabeledFrame } from '../display-renderer/renderScene';
 
 export type TrainingSample = {
-  /** The normalised input multiplied by INPUT_SCALE. */
+  /** The normalized input multiplied by INPUT_SCALE. */
   input: Int8Array;
-  /** For each column: class index, row centre and log digit height. All 0 where it is blank. */
+  /** For each column: class index, row center and log digit height. All 0 where it is blank. */
   target: Float32Array;
 };
 
@@ -46,7 +46,7 @@ function sampleRowRegion(random: Random, { frame, labels }: LabeledFrame): Regio
   return fitRowRegion(frame, rowPoints, digitHeightRatio);
 }
 
-/** Assigns each label to the column at its centre, or to the nearest one that keeps the order. */
+/** Assigns each label to the column at its center, or to the nearest one that keeps the order. */
 function encodeTarget(labels: SymbolLabel[], region: Region): Float32Array {
   const target = new Float32Array(COLUMN_COUNT * TARGET_FIELD_COUNT);
   let columnIndex = -1;

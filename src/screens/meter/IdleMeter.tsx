@@ -27,8 +27,9 @@ export function IdleMeter({ navigation }: Props) {
   return (
     <ScrollContent>
       {fallbackReason === 'revoked' && <CameraRevokedNotice />}
-      <MeterPanel timer={IDLE_TIMER} />
+      {/* After Save, this mounts during the transition back to the Meter. */}
       <DeferredContent>
+        <MeterPanel timer={IDLE_TIMER} />
         <CurrentTagSelectors />
         <NextDrawShortcuts />
         <View className="flex-row flex-wrap gap-2">

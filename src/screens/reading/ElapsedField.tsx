@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -6,7 +7,7 @@ import { MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
 type Props = { elapsedMs: number };
 
-export function ElapsedField({ elapsedMs }: Props) {
+export const ElapsedField = memo(function ElapsedField({ elapsedMs }: Props) {
   return (
     <View className="gap-1">
       <AppText
@@ -22,4 +23,4 @@ export function ElapsedField({ elapsedMs }: Props) {
       </View>
     </View>
   );
-}
+});
