@@ -43,7 +43,7 @@ async function launchProviders() {
   const fakeServices = createFakeServices();
   let hook;
 
-  async function relaunch() {
+  async function relaunchProviders() {
     hook?.unmount();
     installFakeAppState();
     const launchState = await loadLaunchState({
@@ -56,12 +56,12 @@ async function launchProviders() {
   }
 
   INITIAL_DRAWS.forEach((await openDrawStore(sqlite)).saveDraw);
-  await relaunch();
+  await relaunchProviders();
   return {
     clock: fakeServices.clock,
     createId: fakeServices.createId,
     sqlite,
-    relaunch,
+    relaunchProviders,
     unmount: () => hook.unmount(),
     get state() {
       return hook.result.current;

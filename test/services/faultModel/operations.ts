@@ -79,14 +79,14 @@ export const OPERATIONS = {
   },
 
   async killApp(app) {
-    await app.relaunch();
+    await app.relaunchProviders();
     resumeDraw(app);
   },
 
   async killDuringSave(app, model) {
     if (model.timer.status !== 'stopped') return;
     writeStoppedDraw(app, model);
-    await app.relaunch();
+    await app.relaunchProviders();
   },
 
   changeDeviceTime(app, model, seed) {
@@ -103,7 +103,7 @@ export const OPERATIONS = {
   async suspendPhone(app, model, seed) {
     await setAppState('background');
     app.clock.shiftWallTime(1000 + seed);
-    await (seed % 2 ? app.relaunch() : setAppState('active'));
+    await (seed % 2 ? app.relaunchProviders() : setAppState('active'));
     if (model.timer.status !== 'running') return;
     expect(app.state.prompt?.kind).toBe('clockDrift');
     discardDraw(app, model);
