@@ -10,6 +10,7 @@ export type Grade = (typeof GRADES)[number];
 export type Fuel = { grade: Grade; gradeOther: string | null };
 
 export const STANDARD_FUELS: Fuel[] = STANDARD_GRADES.map((grade) => ({ grade, gradeOther: null }));
+export const GASOLINE_FUELS = STANDARD_FUELS.filter(({ grade }) => isGasoline(grade));
 
 const MAX_GRADE_NAME_LENGTH = 20;
 

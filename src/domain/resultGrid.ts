@@ -1,10 +1,10 @@
 import type { Draw } from './draw';
 import {
+  GASOLINE_FUELS,
   GASOLINE_GRADES,
   isGasoline,
   isSameFuel,
   listDistinctFuels,
-  STANDARD_FUELS,
   type Fuel,
 } from './grade';
 import { listPumpNumbers } from './pump';
@@ -43,9 +43,9 @@ export function buildResultGrid(
  */
 export function buildNarrowGrids(latestDraws: Draw[], siteDraws?: Draw[]): ResultGrid[] {
   const knownFuels = listDistinctFuels(siteDraws ?? latestDraws);
-  const gasolineFuels = (siteDraws ? STANDARD_FUELS : knownFuels).filter(({ grade }) =>
-    isGasoline(grade),
-  );
+  const gasolineFuels = siteDraws
+    ? GASOLINE_FUELS
+    : knownFuels.filter(({ grade }) => isGasoline(grade));
   const otherFuels = knownFuels.filter(({ grade }) => !isGasoline(grade));
 
   return [gasolineFuels, ...splitIntoChunks(otherFuels, GASOLINE_GRADES.length)]

@@ -1,4 +1,4 @@
-import { getComparisonKey, parseName } from './text';
+import { getComparisonKey, parseName, removeAccents } from './text';
 import { rejectValue, type Validation } from './validation';
 
 export type Site = { id: string; name: string; createdAt: string };
@@ -7,7 +7,6 @@ export type Site = { id: string; name: string; createdAt: string };
 export const UNASSIGNED_SITE = { id: null, name: 'Unassigned' } as const;
 
 const MAX_SITE_NAME_LENGTH = 60;
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 /** Validates a new name. For a rename, `otherSites` omits the site being renamed. */
 export function parseSiteName(text: string, otherSites: Site[]): Validation<string> {
@@ -23,7 +22,7 @@ export function parseSiteName(text: string, otherSites: Site[]): Validation<stri
 }
 
 function getSearchKey(text: string): string {
-  return getComparisonKey(text).normalize('NFD').replace(COMBINING_ACCENTS, '');
+  return removeAccents(getComparisonKey(text));
 }
 
 /** Keeps the items whose site name contains `query`, ignoring case, accents and quote style. */

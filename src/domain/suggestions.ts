@@ -1,5 +1,5 @@
 import { hasSameTags, type Draw, type DrawTags } from './draw';
-import { isGasoline, isSameFuel, listDistinctFuels, STANDARD_FUELS } from './grade';
+import { GASOLINE_FUELS, isSameFuel, listDistinctFuels } from './grade';
 import { getNextPumpNumber } from './pump';
 
 type NextDrawSuggestions = { nextGrade: DrawTags | null; nextPump: DrawTags | null };
@@ -18,8 +18,7 @@ export function suggestNextDraws(todayDraws: Draw[], selectedTags: DrawTags): Ne
   const pumpDraws = siteDraws.filter((draw) => draw.pumpNumber === selectedTags.pumpNumber);
 
   // A gasoline pump usually has all three grades. Other fuels count once tested at this site.
-  const gasolineFuels = STANDARD_FUELS.filter((fuel) => isGasoline(fuel.grade));
-  const siteFuels = listDistinctFuels([...gasolineFuels, ...siteDraws]);
+  const siteFuels = listDistinctFuels([...GASOLINE_FUELS, ...siteDraws]);
   const nextFuel = siteFuels
     .slice(siteFuels.findIndex((fuel) => isSameFuel(fuel, selectedTags)))
     .find((fuel) => !pumpDraws.some((draw) => isSameFuel(draw, fuel)));

@@ -1,5 +1,7 @@
 import { acceptValue, rejectValue, type Validation } from './validation';
 
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+
 const naturalCollator = new Intl.Collator('en', { numeric: true });
 
 /** Orders digit sequences by value, so that "2" precedes "10". */
@@ -21,6 +23,10 @@ export function getComparisonKey(text: string): string {
     .toUpperCase()
     .replace(/[‘’ʼ]/g, "'")
     .replace(/[“”]/g, '"');
+}
+
+export function removeAccents(text: string): string {
+  return text.normalize('NFD').replace(COMBINING_ACCENTS, '');
 }
 
 /** Counts code points, so that a surrogate pair is one character. */

@@ -1,3 +1,4 @@
+import { removeAccents } from '@/domain/text';
 import { formatIsoDate } from '@/utils/formatDates';
 
 /**
@@ -5,7 +6,7 @@ import { formatIsoDate } from '@/utils/formatDates';
  * `subject` remain: a slash would leave the directory, and Android rejects a URI with a bracket.
  */
 export function buildFileName(subject: string, dayMs: number, extension: 'csv' | 'pdf'): string {
-  const unaccentedSubject = subject.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
+  const unaccentedSubject = removeAccents(subject).replace(/['’]/g, '');
   const words = unaccentedSubject.match(/[A-Za-z0-9]+/g) ?? [];
   return `${['DrawRate', ...words, formatIsoDate(dayMs)].join('-')}.${extension}`;
 }

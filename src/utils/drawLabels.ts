@@ -25,8 +25,12 @@ export function formatDrawTags(tags: DrawTags, siteName: string): string {
   return `${siteName} · Pump ${tags.pumpNumber} · ${getFuelName(tags)}`;
 }
 
+/** Formats as "8.42 GPM on Jan 8, 2027, 9:41 AM". */
+export function formatDrawResult(draw: Draw): string {
+  return `${formatGpm(draw.gpm)} GPM on ${formatDateTime(draw.createdAt)}`;
+}
+
 /** Formats as "Maple St · Pump 4 · Regular, 8.42 GPM on Jan 8, 2027, 9:41 AM". */
 export function formatDrawSummary(draw: Draw, siteName: string): string {
-  const result = `${formatGpm(draw.gpm)} GPM on ${formatDateTime(draw.createdAt)}`;
-  return `${formatDrawTags(draw, siteName)}, ${result}`;
+  return `${formatDrawTags(draw, siteName)}, ${formatDrawResult(draw)}`;
 }

@@ -19,8 +19,7 @@ import { createDrawDetails, getTags, parseNote, type Draw, type DrawTags } from 
 import { useExitConfirmation } from '@/hooks/useExitConfirmation';
 import type { ScreenProps } from '@/routes/types';
 import { createTextSchema } from '@/utils/createTextSchema';
-import { formatDateTime } from '@/utils/formatDates';
-import { formatGpm } from '@/utils/formatNumbers';
+import { formatDrawResult } from '@/utils/drawLabels';
 import { useWriteAttempt } from '@/utils/useWriteAttempt';
 
 const editDrawSchema = object({
@@ -81,7 +80,7 @@ function EditDrawForm({ draw, onClose }: EditDrawFormProps) {
         <Notice
           icon={Lock}
           title="The measurement can't be changed"
-          message={`${formatGpm(draw.gpm)} GPM on ${formatDateTime(draw.createdAt)}`}
+          message={formatDrawResult(draw)}
         />
       </ScrollContent>
       {isPending && (
