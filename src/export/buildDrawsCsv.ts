@@ -7,6 +7,8 @@ import { FLOW_STATUS_LABELS, MODE_LABELS } from '@/utils/drawLabels';
 import { formatIsoDate, formatIsoTime } from '@/utils/formatDates';
 import { formatGallons, formatGpm, formatSeconds } from '@/utils/formatNumbers';
 
+import { preventAutoConversion } from './preventAutoConversion';
+
 /** Without it, Excel decodes the file in the system code page instead of UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -22,10 +24,10 @@ function createRecord(draw: Draw, siteName: string): Record<string, string | nul
   return {
     Date: formatIsoDate(draw.createdAt),
     Time: formatIsoTime(draw.createdAt),
-    Site: siteName,
-    Pump: draw.pumpNumber,
+    Site: preventAutoConversion(siteName),
+    Pump: preventAutoConversion(draw.pumpNumber),
     Grade: draw.grade,
-    'Other grade name': draw.gradeOther,
+    'Other grade name': draw.gradeOther && preventAutoConversion(draw.gradeOther),
     'Flow rate (GPM)': formatGpm(draw.gpm),
     Status: status && FLOW_STATUS_LABELS[status],
     Mode: MODE_LABELS[draw.mode],
@@ -36,7 +38,7 @@ function createRecord(draw: Draw, siteName: string): Record<string, string | nul
     'Net volume (gal)': formatGallons(draw.netGal),
     'Elapsed (s)': formatSeconds(draw.elapsedMs),
     'Dispensed (gal)': formatGallons(calculateDispensedGal([draw])),
-    Note: draw.note,
+    Note: draw.note && preventAutoConversion(draw.note),
     'Saved at (UTC)': draw.createdAt,
     'Draw ID': draw.id,
     'Site ID': draw.siteId,

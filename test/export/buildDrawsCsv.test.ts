@@ -56,3 +56,10 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line'])(
 test.each(['a,b', '"quoted"', 'one\r\ntwo', '<b>Peña</b>', 'a=b'])('preserves %j', (text) => {
   expect(exportUserText(text)).toEqual(Array(4).fill(text));
 });
+
+test.each(['1-2', '3/4', '007', '1E5', '2 A', 'May 5'])(
+  'marks %j as text in every field that the user types',
+  (text) => {
+    expect(exportUserText(text)).toEqual(Array(4).fill(`'${text}`));
+  },
+);
