@@ -1,12 +1,23 @@
 import { expect, test } from '@playwright/test';
 
 import { captureScreenshots } from '../support/captureScreenshots';
-import { getButton, getRadio, openPreview } from '../support/preview';
+import {
+  getButton,
+  getRadio,
+  getTextField,
+  openPreview,
+  saveManualDraw,
+  timeDraw,
+} from '../support/preview';
+
+async function selectSite(page, siteRowName) {
+  await getButton(page, 'Sites').click();
+  await getButton(page, siteRowName).click();
+}
 
 async function openReport(page, scenarioName, siteRowName) {
   await openPreview(page, scenarioName);
-  await getButton(page, 'Sites').click();
-  await getButton(page, siteRowName).click();
+  await selectSite(page, siteRowName);
 }
 
 /** Scrolls in steps, because the list mounts a row only near the viewport. */
@@ -49,4 +60,31 @@ test('site report: visit picker', async ({ page }) => {
   await getButton(page, /^Visit/).click();
   await expect(getRadio(page, 'Sat, Jan 2 · 2 draws')).toBeVisible();
   await captureScreenshots(page, 'report-visit-picker');
+});
+
+test('site report: possibly incomplete visit', async ({ page }) => {
+  await openPreview(page, 'draw-limit');
+  await timeDraw(page, 30_000);
+  await getTextField(page, 'Gallons on the pump').fill('4.5');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Got it').click();
+  await selectSite(page, /^Interstate.* 100 draws/);
+  await expect(page.getByText('This visit may be incomplete')).toBeVisible();
+  await captureScreenshots(page, 'report-incomplete');
+});
+
+test('site report: station without Midgrade', async ({ page }) => {
+  await openReport(page, 'sample', /^Airport Fleet Yard/);
+  const measurement = { elapsedMs: 30_000, readingText: '4.5' };
+  await getButton(page, 'Time the first draw').click();
+  for (const pumpNumber of [1, 2]) {
+    await saveManualDraw(page, measurement);
+    await selectSite(page, /^Airport Fleet Yard, \d draw/);
+    await getButton(page, `Test Pump ${pumpNumber}, Premium`).click();
+    await saveManualDraw(page, measurement);
+    await getButton(page, `Next: Pump ${pumpNumber + 1}`).click();
+  }
+  await selectSite(page, /^Airport Fleet Yard, 4 draws/);
+  await expect(page.getByText('No Midgrade draws here.')).toBeVisible();
+  await captureScreenshots(page, 'report-two-grades');
 });

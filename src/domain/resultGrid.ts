@@ -1,17 +1,23 @@
 import type { Draw } from './draw';
+import { listExpectedGasolineFuels, listTestedGasolineFuels } from './expectedFuels';
 import {
-  GASOLINE_FUELS,
   GASOLINE_GRADES,
   isGasoline,
   isSameFuel,
   listDistinctFuels,
   type Fuel,
+  type Grade,
 } from './grade';
 import { listPumpNumbers } from './pump';
 import { splitIntoChunks } from './splitIntoChunks';
 
-/** `draw` is null when the pump was not tested on `fuel`. */
-type GridCell = { fuel: Fuel; draw: Draw | null };
+type GridCell = {
+  fuel: Fuel;
+  /** Null when the pump was not tested on `fuel`. */
+  draw: Draw | null;
+  /** A site's gasoline grades are at every gasoline pump. Other fuels are only where once tested. */
+  isAvailable: boolean;
+};
 export type GridRow = { pumpNumber: string; cells: GridCell[] };
 export type ResultGrid = { fuels: Fuel[]; rows: GridRow[] };
 
@@ -27,9 +33,11 @@ export function buildResultGrid(
   const fuelDraws = knownDraws.filter((draw) => fuels.some((fuel) => isSameFuel(fuel, draw)));
   const rows = listPumpNumbers(fuelDraws).map((pumpNumber) => {
     const pumpDraws = latestDraws.filter((draw) => draw.pumpNumber === pumpNumber);
+    const knownPumpDraws = fuelDraws.filter((draw) => draw.pumpNumber === pumpNumber);
     const cells = fuels.map((fuel) => ({
       fuel,
       draw: pumpDraws.find((draw) => isSameFuel(draw, fuel)) ?? null,
+      isAvailable: isGasoline(fuel.grade) || knownPumpDraws.some((draw) => isSameFuel(draw, fuel)),
     }));
     return { pumpNumber, cells };
   });
@@ -38,22 +46,28 @@ export function buildResultGrid(
 
 /**
  * Builds grids of at most three columns: gasoline first, then the other fuels. For a visit in
- * progress, `siteDraws` adds what is left to test: the site's known pumps and fuels, and every
- * gasoline grade at a gasoline pump.
+ * progress, the site's `otherVisits` (possibly none) add what is left to test: its known pumps and
+ * fuels, and its expected gasoline grades.
  */
-export function buildNarrowGrids(latestDraws: Draw[], siteDraws?: Draw[]): ResultGrid[] {
-  const knownFuels = listDistinctFuels(siteDraws ?? latestDraws);
-  const gasolineFuels = siteDraws
-    ? GASOLINE_FUELS
-    : knownFuels.filter(({ grade }) => isGasoline(grade));
-  const otherFuels = knownFuels.filter(({ grade }) => !isGasoline(grade));
+export function buildNarrowGrids(latestDraws: Draw[], otherVisits?: Draw[][]): ResultGrid[] {
+  const knownDraws = [latestDraws, ...(otherVisits ?? [])].flat();
+  const gasolineFuels = otherVisits
+    ? listExpectedGasolineFuels(latestDraws, otherVisits)
+    : listTestedGasolineFuels(latestDraws);
+  const otherFuels = listDistinctFuels(knownDraws).filter(({ grade }) => !isGasoline(grade));
 
   return [gasolineFuels, ...splitIntoChunks(otherFuels, GASOLINE_GRADES.length)]
-    .map((fuels) => buildResultGrid(fuels, latestDraws, siteDraws))
+    .map((fuels) => buildResultGrid(fuels, latestDraws, knownDraws))
     .filter((grid) => grid.rows.length > 0);
 }
 
 export function countUntestedCells(grids: ResultGrid[]): number {
   const cells = grids.flatMap((grid) => grid.rows).flatMap((row) => row.cells);
-  return cells.filter((cell) => cell.draw === null).length;
+  return cells.filter((cell) => cell.isAvailable && cell.draw === null).length;
+}
+
+/** Returns the grades that the gasoline grid lacks, or none when there is no gasoline grid. */
+export function listOmittedGasolineGrades(grids: ResultGrid[]): Grade[] {
+  const grades = grids.flatMap((grid) => grid.fuels).map((fuel) => fuel.grade);
+  return grades.some(isGasoline) ? GASOLINE_GRADES.filter((grade) => !grades.includes(grade)) : [];
 }

@@ -1,4 +1,4 @@
-import { hasSameTags, type Draw } from './draw';
+import { hasSameTags, MAX_DRAW_COUNT, WARNING_DRAW_COUNT, type Draw } from './draw';
 import { findFlowChange, type FlowChange } from './flowChange';
 import { getFlowStatus, type FlowStatus } from './flowRate';
 import { isSameFuel, listDistinctFuels, type Fuel } from './grade';
@@ -25,6 +25,8 @@ export type VisitReport = {
   /** Changes of `latestDraws` from the last result of an earlier visit, oldest first. */
   earlierVisitChanges: FlowChange[];
   dispensedVolumes: FuelVolume[];
+  /** Whether the draw limit may have deleted the first draws of the visit. */
+  isPossiblyIncomplete: boolean;
 };
 
 /** Includes the offsets: that fuel is not timed, but it leaves the nozzle. */
@@ -32,8 +34,21 @@ export function calculateDispensedGal(draws: Draw[]): number {
   return sumGallons(draws.flatMap((draw) => [draw.netGal, draw.offsetGal]));
 }
 
+/**
+ * Eviction records nothing about a draw, but it proceeds oldest first. A log below
+ * `WARNING_DRAW_COUNT` was cleared manually, so its oldest draw does not mark the last eviction.
+ */
+function isAtEvictionBoundary(draws: Draw[], allDraws: Draw[]): boolean {
+  const oldestDrawId = allDraws.at(-1)?.id;
+  return allDraws.length >= WARNING_DRAW_COUNT && draws.some(({ id }) => id === oldestDrawId);
+}
+
 /** `draws` is one site's day within `allDraws`. Both are ordered newest first. */
-export function buildVisitReport(draws: Draw[], allDraws: Draw[]): VisitReport {
+export function buildVisitReport(
+  draws: Draw[],
+  allDraws: Draw[],
+  hasEverEvictedDraw = allDraws.length >= MAX_DRAW_COUNT,
+): VisitReport {
   const latestDraws = draws.filter(
     (draw) => draws.find((candidate) => hasSameTags(candidate, draw)) === draw,
   );
@@ -59,5 +74,6 @@ export function buildVisitReport(draws: Draw[], allDraws: Draw[]): VisitReport {
       fuel,
       volumeGal: calculateDispensedGal(draws.filter((draw) => isSameFuel(draw, fuel))),
     })),
+    isPossiblyIncomplete: hasEverEvictedDraw && isAtEvictionBoundary(draws, allDraws),
   };
 }

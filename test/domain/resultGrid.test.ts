@@ -1,5 +1,9 @@
 import { getFuelName } from '@/domain/grade';
-import { buildNarrowGrids, countUntestedCells } from '@/domain/resultGrid';
+import {
+  buildNarrowGrids,
+  countUntestedCells,
+  listOmittedGasolineGrades,
+} from '@/domain/resultGrid';
 
 import { buildDraw } from '../support/builders';
 
@@ -29,7 +33,7 @@ test('orders pumps naturally and grades by octane', () => {
 test('a diesel-only pump has no gasoline left to test', () => {
   const draws = [buildDraw(), buildDraw({ pumpNumber: '12', grade: 'Diesel', gpm: 30 })];
 
-  expect(formatGrids(buildNarrowGrids(draws, draws))).toEqual([
+  expect(formatGrids(buildNarrowGrids(draws, []))).toEqual([
     ['Regular Midgrade Premium', '1: 8 - -'],
     ['Diesel', '12: 30'],
   ]);
@@ -50,8 +54,28 @@ test('a grid has at most three columns', () => {
 test('a visit in progress lists the pumps of earlier visits, without their results', () => {
   const draws = [buildDraw()];
 
-  const grids = buildNarrowGrids(draws, [...draws, buildDraw({ pumpNumber: '2' })]);
+  const grids = buildNarrowGrids(draws, [[buildDraw({ pumpNumber: '2' })]]);
 
   expect(formatGrids(grids)).toEqual([['Regular Midgrade Premium', '1: 8 - -', '2: - - -']]);
   expect(countUntestedCells(grids)).toBe(5);
+});
+
+test('a fuel other than gasoline is left to test only at a pump known to have it', () => {
+  const draws = [
+    buildDraw({ pumpNumber: '2', grade: 'E85' }),
+    buildDraw({ pumpNumber: '11', grade: 'Diesel' }),
+  ];
+
+  const grids = buildNarrowGrids(draws, [[buildDraw({ pumpNumber: '12', grade: 'Diesel' })]]);
+
+  expect(countUntestedCells(grids)).toBe(1);
+});
+
+test.each([
+  ['Regular', ['Midgrade', 'Premium']],
+  ['Diesel', []],
+])('grids of only %s omit the gasoline grades %j', (grade, expectedGrades) => {
+  const grids = buildNarrowGrids([buildDraw({ grade })]);
+
+  expect(listOmittedGasolineGrades(grids)).toEqual(expectedGrades);
 });

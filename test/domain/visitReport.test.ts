@@ -1,6 +1,6 @@
 import { buildVisitReport } from '@/domain/visitReport';
 
-import { buildDraw } from '../support/builders';
+import { buildDraw, buildDraws } from '../support/builders';
 
 const retestDraw = buildDraw({ siteId: 'maple', gpm: 8.42 });
 const slowDraw = buildDraw({ siteId: 'maple', gpm: 4.62, offsetGal: 1 });
@@ -42,4 +42,26 @@ test('the gallons dispensed include offsets and replaced results', () => {
     ['Premium', 6],
     ['Diesel', 15],
   ]);
+});
+
+test.each([
+  { drawCount: 100, hasEverEvictedDraw: true, expectedResult: true },
+  { drawCount: 100, hasEverEvictedDraw: false, expectedResult: false },
+  { drawCount: 90, hasEverEvictedDraw: true, expectedResult: true },
+  { drawCount: 89, hasEverEvictedDraw: true, expectedResult: false },
+])(
+  'isPossiblyIncomplete is $expectedResult for the oldest visit of $drawCount draws when hasEverEvictedDraw is $hasEverEvictedDraw',
+  ({ drawCount, hasEverEvictedDraw, expectedResult }) => {
+    const allDraws = buildDraws(drawCount);
+
+    const oldestReport = buildVisitReport(allDraws.slice(-5), allDraws, hasEverEvictedDraw);
+
+    expect(oldestReport.isPossiblyIncomplete).toBe(expectedResult);
+  },
+);
+
+test('a visit that began after the oldest draw is complete, even on the same day', () => {
+  const allDraws = buildDraws(100);
+
+  expect(buildVisitReport(allDraws.slice(0, 99), allDraws, true).isPossiblyIncomplete).toBe(false);
 });

@@ -139,3 +139,13 @@ test('a site without draws leads to the Meter with that site selected', async ()
 
   expect(getButton('Site, Maple St')).toBeVisible();
 });
+
+test('a station without Midgrade has nothing left to test after its two grades', async () => {
+  await openSiteReport(
+    [1, DAY_MINUTES].flatMap((minutesAgo) => [{ minutesAgo }, { minutesAgo, grade: 'Premium' }]),
+  );
+
+  expect(screen.getByText('No Midgrade draws here. Save one to add its column.')).toBeVisible();
+  expect(screen.queryByText(/left to test/)).toBeNull();
+  expect(queryButton(/^Test/)).toBeNull();
+});

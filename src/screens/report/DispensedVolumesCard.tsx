@@ -6,10 +6,11 @@ import { getFuelName } from '@/domain/grade';
 import type { FuelVolume } from '@/domain/visitReport';
 import { sumGallons } from '@/domain/volume';
 import { formatGallons } from '@/utils/formatNumbers';
+import { INCOMPLETE_VOLUME_WARNING } from '@/utils/incompleteVisitLabels';
 
-type Props = { volumes: FuelVolume[] };
+type Props = { volumes: FuelVolume[]; isPossiblyIncomplete?: boolean };
 
-export function DispensedVolumesCard({ volumes }: Props) {
+export function DispensedVolumesCard({ volumes, isPossiblyIncomplete = false }: Props) {
   const totalGal = sumGallons(volumes.map(({ volumeGal }) => volumeGal));
   return (
     <View className="gap-1.5 rounded-xl border border-border bg-card p-3">
@@ -26,6 +27,11 @@ export function DispensedVolumesCard({ volumes }: Props) {
       <AppText variant="caption" color="muted">
         The fuel to return from this visit’s saved draws, start offsets included.
       </AppText>
+      {isPossiblyIncomplete && (
+        <AppText variant="captionStrong" color="amber">
+          {INCOMPLETE_VOLUME_WARNING}
+        </AppText>
+      )}
     </View>
   );
 }

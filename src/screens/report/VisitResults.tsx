@@ -3,11 +3,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Notice } from '@/components/Notice';
+import { useDrawLog } from '@/contexts/DrawLogContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Draw } from '@/domain/draw';
-import { buildNarrowGrids, countUntestedCells } from '@/domain/resultGrid';
+import {
+  buildNarrowGrids,
+  countUntestedCells,
+  listOmittedGasolineGrades,
+} from '@/domain/resultGrid';
 import { buildVisitReport } from '@/domain/visitReport';
-import type { DrawDay } from '@/utils/groupDrawsByDay';
+import { useHasEverEvictedDraw } from '@/hooks/useHasEverEvictedDraw';
+import { groupDrawsByDay, type DrawDay } from '@/utils/groupDrawsByDay';
+import { INCOMPLETE_VISIT_WARNING } from '@/utils/incompleteVisitLabels';
 
 import { ReportList } from './ReportList';
 import type { GridActions } from './ResultGridRow';
@@ -30,10 +38,15 @@ export function VisitResults({
   onTest,
 }: Props) {
   const isToday = isSameDay(visit.dayStartMs, useServices().clock.getWallTimeMs());
-  const report = buildVisitReport(visit.draws, siteDraws);
+  const { draws: allDraws } = useDrawLog();
+  const hasEverEvictedDraw = useHasEverEvictedDraw();
+  const report = buildVisitReport(visit.draws, allDraws, hasEverEvictedDraw);
   // Unassigned draws of other days say nothing about the pumps of today's station.
-  const knownDraws = isUnassigned ? visit.draws : siteDraws;
-  const grids = buildNarrowGrids(report.latestDraws, isToday ? knownDraws : undefined);
+  const otherVisits = groupDrawsByDay(isUnassigned ? [] : siteDraws)
+    .filter(({ dayStartMs }) => dayStartMs !== visit.dayStartMs)
+    .map(({ draws }) => draws);
+  const grids = buildNarrowGrids(report.latestDraws, isToday ? otherVisits : undefined);
+  const omittedGrades = isToday ? listOmittedGasolineGrades(grids) : [];
 
   return (
     <ReportList
@@ -42,7 +55,15 @@ export function VisitResults({
       header={
         <View className="gap-3">
           {visitSelector}
+          {report.isPossiblyIncomplete && (
+            <Notice variant="warning" {...INCOMPLETE_VISIT_WARNING} />
+          )}
           <StatusCounts report={report} remainingCount={isToday ? countUntestedCells(grids) : 0} />
+          {omittedGrades.length > 0 && (
+            <AppText variant="caption" color="muted">
+              No {omittedGrades.join(' or ')} draws here. Save one to add its column.
+            </AppText>
+          )}
           {isUnassigned && (
             <AppText variant="caption" color="muted">
               These draws may come from different stations. Give them a site to see likely causes
