@@ -1,69 +1,41 @@
-import { getFuelName } from '@/domain/grade';
 import type { LikelyCause } from '@/domain/likelyCause';
 import { listPumpNumbers } from '@/domain/pump';
-import type { FuelVolume, VisitReport } from '@/domain/visitReport';
+import { splitIntoChunks } from '@/domain/splitIntoChunks';
+import type { VisitReport } from '@/domain/visitReport';
 import { describeLikelyCause } from '@/utils/describeLikelyCause';
 import { FLOW_STATUS_DESCRIPTIONS, FLOW_STATUS_LABELS } from '@/utils/drawLabels';
 import { formatLongDate } from '@/utils/formatDates';
-import { formatCount, formatGallons } from '@/utils/formatNumbers';
+import { formatCount } from '@/utils/formatNumbers';
 
 import { html, type Html } from './html';
 import { renderDrawTables } from './renderDrawTables';
 import { renderChangeTable, renderResultGrids } from './renderResultTables';
+import { renderDispensedVolumes, renderSummary } from './renderTotals';
 import { REPORT_STYLES } from './reportStyles';
 
-function renderTile(value: string | number, label: string, className = ''): Html {
-  return html`<div class="tile ${className}"><b>${value}</b> ${label}</div>`;
-}
+const MAX_BLOCK_CAUSE_COUNT = 6;
 
-function renderSummary({ draws, statusCounts, unratedCount }: VisitReport): Html {
-  const isUnassigned = draws.some((draw) => draw.siteId === null);
-  const hasOverLimit = statusCounts.some(
-    ({ status, count }) => status === 'overLimit' && count > 0,
-  );
-  const overLimitNote = html`<p>
-    <b>${FLOW_STATUS_LABELS.overLimit}:</b> ${FLOW_STATUS_DESCRIPTIONS.overLimit}
-  </p>`;
-  const statusTiles = statusCounts.map(({ status, count }) =>
-    renderTile(count, FLOW_STATUS_LABELS[status], count > 0 ? status : 'muted'),
-  );
+/**
+ * WebKit, which prints the report on iOS, has no running header: it ignores `@page` margin boxes
+ * and prints a fixed element once. Any block can start a page, so each one names the visit.
+ */
+function renderLabeledBlock(content: Html, visitName: string): Html {
   return html`
     <div class="block">
-      <h2>Summary</h2>
-      <p class="muted">
-        Each pump and grade counts once, by its latest draw.
-        ${isUnassigned && 'These draws have no site, and may come from different stations.'}
-      </p>
-      <div class="row summary">
-        ${statusTiles} ${unratedCount > 0 && renderTile(unratedCount, 'Other fuels, not rated')}
-      </div>
-      ${hasOverLimit && overLimitNote}
+      <div class="visit-name muted">${visitName}</div>
+      ${content}
     </div>
   `;
 }
 
 function renderLikelyCauses(causes: LikelyCause[]): Html[] {
-  return causes.map(describeLikelyCause).map(
-    ({ title, message }, causeIndex) => html`
-      <div class="block">
-        ${causeIndex === 0 && html`<h2>What to check</h2>`}
-        <p class="cause"><b>${title}</b><br />${message}</p>
-      </div>
-    `,
+  const paragraphs = causes
+    .map(describeLikelyCause)
+    .map(({ title, message }) => html`<p class="cause"><b>${title}</b><br />${message}</p>`);
+  return splitIntoChunks(paragraphs, MAX_BLOCK_CAUSE_COUNT).map(
+    (blockParagraphs, blockIndex) =>
+      html`${blockIndex === 0 && html`<h2>What to check</h2>`}${blockParagraphs}`,
   );
-}
-
-function renderDispensedVolumes(volumes: FuelVolume[]): Html {
-  const tiles = volumes.map(({ fuel, volumeGal }) =>
-    renderTile(`${formatGallons(volumeGal)} gal`, getFuelName(fuel)),
-  );
-  return html`
-    <div class="block">
-      <h2>Fuel dispensed</h2>
-      <p class="muted">The total of the draws in this report, start offsets included.</p>
-      <div class="row">${tiles}</div>
-    </div>
-  `;
 }
 
 /** One block, so that the signature never stands alone on a page. */
@@ -100,6 +72,16 @@ export function buildReportHtml(report: VisitReport, siteName: string, dayMs: nu
   const visitName = `${siteName} · ${date}`;
   const pumpCount = listPumpNumbers(report.draws).length;
   const scope = `${formatCount(report.draws.length, 'draw')} at ${formatCount(pumpCount, 'pump')}`;
+  // The summary and the first grid always share the first page with the header.
+  const [firstGrid = null, ...otherGrids] = renderResultGrids(report.latestDraws);
+  const blockContents = [
+    ...otherGrids,
+    ...renderLikelyCauses(report.likelyCauses),
+    ...renderChangeTable('Retests', report.retests),
+    ...renderChangeTable('Since earlier visits', report.earlierVisitChanges),
+    renderDispensedVolumes(report),
+    ...renderDrawTables(report.draws),
+  ];
 
   return html`<!doctype html>
     <html lang="en">
@@ -117,12 +99,8 @@ export function buildReportHtml(report: VisitReport, siteName: string, dayMs: nu
         </header>
         ${[
           renderSummary(report),
-          renderResultGrids(report.latestDraws),
-          renderLikelyCauses(report.likelyCauses),
-          renderChangeTable('Retests', report.retests),
-          renderChangeTable('Since earlier visits', report.earlierVisitChanges),
-          renderDispensedVolumes(report.dispensedVolumes),
-          renderDrawTables(report.draws),
+          html`<div class="block">${firstGrid}</div>`,
+          blockContents.map((content) => renderLabeledBlock(content, visitName)),
           renderMethodAndSignature(report, visitName),
         ]}
       </body>

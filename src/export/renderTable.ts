@@ -22,24 +22,22 @@ function renderHeaderCell({ label, widthPercent, className }: Column): Html {
 
 /**
  * WebKit, which prints the report on iOS, does not repeat a `thead` after a page break. A long
- * table is therefore a series of unbreakable blocks, each with its own header row.
+ * table is therefore split into parts, each with its own header row, to print as unbreakable blocks.
  */
 export function renderTable({ heading = null, columns, rows }: Table): Html[] {
   return splitIntoChunks(rows, MAX_BLOCK_ROW_COUNT).map(
     (blockRows, blockIndex) => html`
-      <div class="block">
-        ${blockIndex === 0 && heading}
-        <table>
-          <thead>
-            <tr>
-              ${columns.map(renderHeaderCell)}
-            </tr>
-          </thead>
-          <tbody>
-            ${blockRows}
-          </tbody>
-        </table>
-      </div>
+      ${blockIndex === 0 && heading}
+      <table>
+        <thead>
+          <tr>
+            ${columns.map(renderHeaderCell)}
+          </tr>
+        </thead>
+        <tbody>
+          ${blockRows}
+        </tbody>
+      </table>
     `,
   );
 }

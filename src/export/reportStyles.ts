@@ -80,8 +80,16 @@ export const REPORT_STYLES = html`
       font-size: inherit;
     }
     .block {
-      padding-bottom: 7px;
+      padding-bottom: 6px;
       break-inside: avoid;
+    }
+    .visit-name {
+      font-size: 9px;
+      line-height: 11px;
+      text-align: right;
+    }
+    .visit-name + h2 {
+      padding-top: 0;
     }
     .overline {
       font-size: 11px;
@@ -139,13 +147,20 @@ export const REPORT_STYLES = html`
       background: #e3f6e9;
       color: #14602f;
     }
-    .slow {
+    .slow,
+    .warning {
       background: #fff1cf;
       color: #7a4b00;
     }
     .overLimit {
       background: #fde3e3;
       color: #a31717;
+    }
+    .warning {
+      margin-bottom: 6px;
+      padding: 5px 10px;
+      border: 1px solid;
+      border-radius: 6px;
     }
     .cause {
       margin-top: 4px;

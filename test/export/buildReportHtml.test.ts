@@ -62,3 +62,23 @@ test('escapes the site name, pump numbers, grade names and notes in every sectio
 test('repeats the header row after every 12 rows', () => {
   expect(buildText(buildDraws(25)).match(/Pump 1 Time Reading/g)).toHaveLength(3);
 });
+
+test('every block after the summary and the first grid names the site and date', () => {
+  const [, , , ...blocks] = buildMarkup(visitDraws).split('class="block"');
+
+  expect(blocks).toEqual(
+    Array(6).fill(expect.stringContaining('Maple St · Friday, January 8, 2027')),
+  );
+});
+
+test('warns in the summary and beside the fuel dispensed that a visit may be incomplete', () => {
+  const report = { ...buildVisitReport(visitDraws, visitDraws), isPossiblyIncomplete: true };
+
+  expect(buildReportHtml(report, 'Maple St', START_WALL_TIME_MS)).toMatch(
+    /Summary.*This visit may be incomplete.*Results.*Fuel dispensed.*More fuel may have been dispensed.*Every draw/s,
+  );
+});
+
+test('a complete visit has no warning about deleted draws', () => {
+  expect(buildText(visitDraws)).not.toMatch(/incomplete|deleted/);
+});
