@@ -1,26 +1,14 @@
 import assert from 'node:assert/strict';
-import { readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
 
-const EXPORT_DIRECTORY = 'dist';
+import { readPlatformExports, type PlatformExport } from './nativeExport';
+import { collectReleaseNotices } from './notices/collectReleaseNotices';
+import { checkNoticesFile, NOTICES_PATH } from './notices/noticesFile';
+
 const MAX_BUNDLE_BYTES = 5_500_000;
 const MAX_ASSET_BYTES = 1_500_000;
 const NON_PRODUCTION_SOURCE = /^\/(dev|test|e2e|bench|tools)\//;
 
-type PlatformExport = { bundle: string; assets: { path: string }[] };
-
-function readJson<Content>(relativePath: string): Content {
-  return JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, relativePath), 'utf8')) as Content;
-}
-
-function getByteCount(relativePath: string): number {
-  return statSync(path.join(EXPORT_DIRECTORY, relativePath)).size;
-}
-
-function checkPlatformExport(platform: string, { bundle, assets }: PlatformExport): void {
-  const bundleBytes = getByteCount(bundle);
-  const assetBytes = assets.reduce((sum, asset) => sum + getByteCount(asset.path), 0);
-  const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
+function checkPlatformExport({ platform, bundleBytes, assetBytes, sources }: PlatformExport): void {
   console.log(`${platform}: ${bundleBytes} bytes of bytecode, ${assetBytes} bytes of assets`);
 
   assert(bundleBytes <= MAX_BUNDLE_BYTES, `bundleBytes exceeds ${MAX_BUNDLE_BYTES}`);
@@ -32,9 +20,6 @@ function checkPlatformExport(platform: string, { bundle, assets }: PlatformExpor
   );
 }
 
-const { fileMetadata } = readJson<{ fileMetadata: Record<string, PlatformExport> }>(
-  'metadata.json',
-);
-for (const [platform, platformExport] of Object.entries(fileMetadata)) {
-  checkPlatformExport(platform, platformExport);
-}
+const platformExports = readPlatformExports();
+platformExports.forEach(checkPlatformExport);
+checkNoticesFile(NOTICES_PATH, collectReleaseNotices(platformExports));

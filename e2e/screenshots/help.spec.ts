@@ -18,7 +18,7 @@ test('steps', async ({ page }) => {
   }
 });
 
-test('contents, slow-flow causes, about and licenses', async ({ page }) => {
+test('contents, slow-flow causes and about', async ({ page }) => {
   await getButton(page, 'Contents').click();
   await captureScreenshots(page, 'help-contents');
 
@@ -29,7 +29,31 @@ test('contents, slow-flow causes, about and licenses', async ({ page }) => {
   await getButton(page, 'Next').click();
   await expect(page.getByRole('heading', { name: 'About DrawRate' })).toBeInViewport();
   await captureScreenshots(page, 'help-about');
+});
 
-  await getButton(page, 'DSEG font, SIL Open Font License 1.1').click();
+test('licenses', async ({ page }) => {
+  await getButton(page, 'Contents').click();
+  await getRadio(page, 'About DrawRate').click();
+  await getButton(page, /^Open-source licenses/).click();
+  await captureScreenshots(page, 'help-licenses');
+
+  await getButton(page, 'DSEG font, OFL-1.1').click();
   await captureScreenshots(page, 'help-license');
+
+  await getButton(page, 'All licenses').click();
+  await getButton(page, /^@react-native-async-storage/).click();
+  await captureScreenshots(page, 'help-license-long-name');
+
+  await getButton(page, 'All licenses').click();
+  const reactNativeRow = getButton(page, 'react-native, MIT, Apache-2.0');
+  await expect(async () => {
+    await getButton(page, /, MIT$/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    await reactNativeRow.click({ timeout: 1000 });
+  }).toPass({ intervals: [0] });
+  await captureScreenshots(page, 'help-license-embedded-code');
+
+  await getButton(page, 'All licenses').click();
+  await expect(reactNativeRow).toBeInViewport();
 });

@@ -1,8 +1,8 @@
 import { FieldGroup } from '@/components/FieldGroup';
 import { MAX_DRAW_COUNT } from '@/domain/draw';
 
+import { Credits } from './Credits';
 import { DefinitionRow } from './DefinitionRow';
-import { LicenseList } from './LicenseList';
 
 export function AboutContent() {
   return (
@@ -25,7 +25,7 @@ export function AboutContent() {
           description="The log is left out of iCloud and Android backups. Export any draws that you need to keep."
         />
       </FieldGroup>
-      <LicenseList />
+      <Credits />
     </>
   );
 }

@@ -1,38 +1,26 @@
-import type licenseTexts from './licenseTexts.json';
+import type { LicenseNotice } from './licenses';
+import packageNotices from './packageNotices.json';
 
-export type Attribution = {
-  name: string;
-  copyright: string;
-  licenseName: keyof typeof licenseTexts;
+/** The fonts and icons lead the list under these names. */
+const DISPLAY_NAMES: Record<string, string> = {
+  '@expo-google-fonts/roboto': 'Roboto font',
+  dseg: 'DSEG font',
+  'lucide-react-native': 'Lucide icons',
 };
 
-/** Each license requires its copyright notice and its full text in every copy of the app. */
-export const ATTRIBUTIONS: Attribution[] = [
-  {
-    name: 'Roboto font',
-    copyright:
-      'Copyright 2011 The Roboto Project Authors (https://github.com/googlefonts/roboto-classic)',
-    licenseName: 'SIL Open Font License 1.1',
-  },
-  {
-    name: 'DSEG font',
-    copyright:
-      'Copyright (c) 2017, keshikan (http://www.keshikan.net), with Reserved Font Name "DSEG".',
-    licenseName: 'SIL Open Font License 1.1',
-  },
-  {
-    name: 'Feather icons',
-    copyright: 'Copyright (c) 2013-present Cole Bemis',
-    licenseName: 'MIT License',
-  },
-  {
-    name: 'Expo Vector Icons',
-    copyright: 'Copyright (c) 2015 Joel Arvidsson\nCopyright (c) 2020 650 Industries',
-    licenseName: 'MIT License',
-  },
-  {
-    name: 'Lucide icons',
-    copyright: 'Copyright (c) 2026 Lucide Icons and Contributors',
-    licenseName: 'ISC License',
-  },
+/** The `@expo/vector-icons` package ships this font without its notice. */
+const FEATHER_NOTICE: LicenseNotice = {
+  name: 'Feather icons',
+  licenseIds: ['MIT'],
+  copyrights: ['Copyright (c) 2013-present Cole Bemis'],
+};
+
+/** `npm run notices` generates packageNotices.json. */
+export const LICENSE_NOTICES: LicenseNotice[] = [
+  ...packageNotices.flatMap((notice) => {
+    const name = DISPLAY_NAMES[notice.name];
+    return name ? { ...notice, name } : [];
+  }),
+  FEATHER_NOTICE,
+  ...packageNotices.filter(({ name }) => !DISPLAY_NAMES[name]),
 ];
