@@ -1,5 +1,6 @@
 import { hasSameTags, type Draw, type DrawTags } from './draw';
-import { GASOLINE_FUELS, isSameFuel, listDistinctFuels } from './grade';
+import { listExpectedGasolineFuels } from './expectedFuels';
+import { isSameFuel, listDistinctFuels } from './grade';
 import { getNextPumpNumber } from './pump';
 
 type NextDrawSuggestions = { nextGrade: DrawTags | null; nextPump: DrawTags | null };
@@ -8,7 +9,11 @@ type NextDrawSuggestions = { nextGrade: DrawTags | null; nextPump: DrawTags | nu
  * Suggests what to test after `selectedTags`, provided that they belong to the latest draw.
  * `todayDraws` is ordered newest first.
  */
-export function suggestNextDraws(todayDraws: Draw[], selectedTags: DrawTags): NextDrawSuggestions {
+export function suggestNextDraws(
+  todayDraws: Draw[],
+  selectedTags: DrawTags,
+  otherVisits: Draw[][] = [],
+): NextDrawSuggestions {
   const [latestDraw] = todayDraws;
   if (!latestDraw || !hasSameTags(latestDraw, selectedTags)) {
     return { nextGrade: null, nextPump: null };
@@ -17,8 +22,11 @@ export function suggestNextDraws(todayDraws: Draw[], selectedTags: DrawTags): Ne
   const siteDraws = todayDraws.filter((draw) => draw.siteId === selectedTags.siteId);
   const pumpDraws = siteDraws.filter((draw) => draw.pumpNumber === selectedTags.pumpNumber);
 
-  // A gasoline pump usually has all three grades. Other fuels count once tested at this site.
-  const siteFuels = listDistinctFuels([...GASOLINE_FUELS, ...siteDraws]);
+  // Fuels other than gasoline count once tested at this site.
+  const siteFuels = listDistinctFuels([
+    ...listExpectedGasolineFuels(siteDraws, otherVisits),
+    ...siteDraws,
+  ]);
   const nextFuel = siteFuels
     .slice(siteFuels.findIndex((fuel) => isSameFuel(fuel, selectedTags)))
     .find((fuel) => !pumpDraws.some((draw) => isSameFuel(draw, fuel)));

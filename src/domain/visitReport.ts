@@ -1,4 +1,4 @@
-import { hasSameTags, MAX_DRAW_COUNT, WARNING_DRAW_COUNT, type Draw } from './draw';
+import { hasSameTags, WARNING_DRAW_COUNT, type Draw } from './draw';
 import { findFlowChange, type FlowChange } from './flowChange';
 import { getFlowStatus, type FlowStatus } from './flowRate';
 import { isSameFuel, listDistinctFuels, type Fuel } from './grade';
@@ -47,7 +47,7 @@ function isAtEvictionBoundary(draws: Draw[], allDraws: Draw[]): boolean {
 export function buildVisitReport(
   draws: Draw[],
   allDraws: Draw[],
-  hasEverEvictedDraw = allDraws.length >= MAX_DRAW_COUNT,
+  hasEverEvictedDraw = false,
 ): VisitReport {
   const latestDraws = draws.filter(
     (draw) => draws.find((candidate) => hasSameTags(candidate, draw)) === draw,

@@ -9,6 +9,8 @@ import { buildFileName } from '@/export/buildFileName';
 import { buildReportHtml } from '@/export/buildReportHtml';
 import { showToast } from '@/utils/showToast';
 
+import { useHasEverEvictedDraw } from './useHasEverEvictedDraw';
+
 type Exporter = {
   /** True from the request until the share sheet closes. */
   isExporting: boolean;
@@ -21,6 +23,7 @@ type Exporter = {
 export function useExport(): Exporter {
   const { fileSharer, clock } = useServices();
   const { draws: allDraws, getSiteName } = useDrawLog();
+  const hasEverEvictedDraw = useHasEverEvictedDraw();
   const [isExporting, setIsExporting] = useState(false);
   // Android rejects a second share while one is open, and a double tap can precede the next render.
   const isExportingRef = useRef(false);
@@ -51,7 +54,7 @@ export function useExport(): Exporter {
     },
 
     exportPdf(visitDraws, siteName, dayMs) {
-      const report = buildVisitReport(visitDraws, allDraws);
+      const report = buildVisitReport(visitDraws, allDraws, hasEverEvictedDraw);
       const fileName = buildFileName(siteName, dayMs, 'pdf');
       void runExport('PDF', () =>
         fileSharer.sharePdf(fileName, buildReportHtml(report, siteName, dayMs)),

@@ -15,6 +15,12 @@ test('the next grade skips one already tested at the pump', () => {
   );
 });
 
+test('Premium follows Regular at a site whose earlier visit had no Midgrade', () => {
+  const draw = buildDraw();
+  const otherVisits = [[buildDraw(), buildDraw({ grade: 'Premium' })]];
+  expect(suggestNextDraws([draw], getTags(draw), otherVisits).nextGrade.grade).toBe('Premium');
+});
+
 test('no grade follows Premium at a site that has shown only gasoline', () => {
   expect(suggestAfterDraws({ grade: 'Premium' }).nextGrade).toBeNull();
 });

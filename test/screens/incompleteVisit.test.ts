@@ -39,6 +39,7 @@ test('a visit that lost a draw to the limit warns on screen and in the PDF after
   const markup = await exportPdf(services.fileSharer, /^Maple St, 1 draw/);
 
   expect(screen.getByText(WARNING_TITLE)).toBeVisible();
+  expect(screen.getByText(/^More fuel may have been dispensed/)).toBeVisible();
   expect(markup).toContain(WARNING_TITLE);
 });
 
@@ -52,10 +53,10 @@ test('the oldest visit of another site has no warning', async () => {
 });
 
 test('a full log that has evicted no draw has no warning', async () => {
-  await renderFullLog();
+  const { fileSharer } = await renderFullLog();
 
-  await pressButton('Sites');
-  await pressButton(/^Maple St, 2 draws/);
+  const markup = await exportPdf(fileSharer, /^Maple St, 2 draws/);
 
   expect(screen.queryByText(WARNING_TITLE)).toBeNull();
+  expect(markup).not.toContain(WARNING_TITLE);
 });

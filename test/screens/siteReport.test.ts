@@ -149,3 +149,9 @@ test('a station without Midgrade has nothing left to test after its two grades',
   expect(screen.queryByText(/left to test/)).toBeNull();
   expect(queryButton(/^Test/)).toBeNull();
 });
+
+test('a diesel pump offers no test of another pump’s E85', async () => {
+  await openSiteReport([{ grade: 'E85' }, { pumpNumber: '12', grade: 'Diesel' }]);
+
+  expect(screen.getByLabelText('Pump 12, E85, not tested')).toBeVisible();
+});

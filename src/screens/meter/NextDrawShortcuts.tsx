@@ -6,14 +6,17 @@ import { useDrawLog } from '@/contexts/DrawLogContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { getFuelName } from '@/domain/grade';
 import { suggestNextDraws } from '@/domain/suggestions';
+import { listOtherVisits } from '@/utils/groupDrawsByDay';
 
 import { useTagSelection } from './useTagSelection';
 
 export function NextDrawShortcuts() {
   const nowMs = useServices().clock.getWallTimeMs();
   const { selectedTags, selectTags } = useTagSelection();
-  const todayDraws = useDrawLog().draws.filter((draw) => isSameDay(draw.createdAt, nowMs));
-  const { nextGrade, nextPump } = suggestNextDraws(todayDraws, selectedTags);
+  const { draws } = useDrawLog();
+  const otherVisits = listOtherVisits(draws, selectedTags.siteId, nowMs);
+  const todayDraws = draws.filter((draw) => isSameDay(draw.createdAt, nowMs));
+  const { nextGrade, nextPump } = suggestNextDraws(todayDraws, selectedTags, otherVisits);
   if (!nextGrade && !nextPump) return null;
 
   return (

@@ -8,9 +8,9 @@ import { sumGallons } from '@/domain/volume';
 import { formatGallons } from '@/utils/formatNumbers';
 import { INCOMPLETE_VOLUME_WARNING } from '@/utils/incompleteVisitLabels';
 
-type Props = { volumes: FuelVolume[]; isPossiblyIncomplete?: boolean };
+type Props = { volumes: FuelVolume[]; isPossiblyIncomplete: boolean };
 
-export function DispensedVolumesCard({ volumes, isPossiblyIncomplete = false }: Props) {
+export function DispensedVolumesCard({ volumes, isPossiblyIncomplete }: Props) {
   const totalGal = sumGallons(volumes.map(({ volumeGal }) => volumeGal));
   return (
     <View className="gap-1.5 rounded-xl border border-border bg-card p-3">

@@ -60,7 +60,11 @@ export function ReportList({ report, grids, header, ...actions }: Props) {
     createTitledSection('What to check', report.likelyCauses.map(renderCause)),
     createTitledSection('Retests', report.retests.map(renderChange)),
     createTitledSection('Fuel dispensed', [
-      <DispensedVolumesCard key="volumes" volumes={report.dispensedVolumes} />,
+      <DispensedVolumesCard
+        key="volumes"
+        volumes={report.dispensedVolumes}
+        isPossiblyIncomplete={report.isPossiblyIncomplete}
+      />,
     ]),
     createTitledSection('Since earlier visits', report.earlierVisitChanges.map(renderChange)),
   ];

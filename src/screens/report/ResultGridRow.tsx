@@ -43,7 +43,7 @@ export function ResultGridRow({ row: { pumpNumber, cells }, onOpenDraw, onTest }
       >
         {pumpNumber}
       </AppText>
-      {cells.map(({ fuel, draw }) => {
+      {cells.map(({ fuel, draw, isAvailable }) => {
         const label = `Pump ${pumpNumber}, ${getFuelName(fuel)}`;
         return draw ? (
           <ResultCell key={label} label={label} draw={draw} onPress={() => onOpenDraw(draw.id)} />
@@ -51,7 +51,7 @@ export function ResultGridRow({ row: { pumpNumber, cells }, onOpenDraw, onTest }
           <UntestedCell
             key={label}
             label={label}
-            onPress={onTest && (() => onTest(pumpNumber, fuel))}
+            onPress={onTest && isAvailable ? () => onTest(pumpNumber, fuel) : undefined}
           />
         );
       })}

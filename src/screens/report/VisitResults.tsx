@@ -14,7 +14,7 @@ import {
 } from '@/domain/resultGrid';
 import { buildVisitReport } from '@/domain/visitReport';
 import { useHasEverEvictedDraw } from '@/hooks/useHasEverEvictedDraw';
-import { groupDrawsByDay, type DrawDay } from '@/utils/groupDrawsByDay';
+import { listOtherVisits, type DrawDay } from '@/utils/groupDrawsByDay';
 import { INCOMPLETE_VISIT_WARNING } from '@/utils/incompleteVisitLabels';
 
 import { ReportList } from './ReportList';
@@ -41,10 +41,7 @@ export function VisitResults({
   const { draws: allDraws } = useDrawLog();
   const hasEverEvictedDraw = useHasEverEvictedDraw();
   const report = buildVisitReport(visit.draws, allDraws, hasEverEvictedDraw);
-  // Unassigned draws of other days say nothing about the pumps of today's station.
-  const otherVisits = groupDrawsByDay(isUnassigned ? [] : siteDraws)
-    .filter(({ dayStartMs }) => dayStartMs !== visit.dayStartMs)
-    .map(({ draws }) => draws);
+  const otherVisits = listOtherVisits(siteDraws, siteDraws[0]?.siteId ?? null, visit.dayStartMs);
   const grids = buildNarrowGrids(report.latestDraws, isToday ? otherVisits : undefined);
   const omittedGrades = isToday ? listOmittedGasolineGrades(grids) : [];
 
