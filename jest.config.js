@@ -33,6 +33,13 @@ function createPlatformProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // The preset's own Babel caller, plus the flag with which Metro enables React Compiler.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch: [`<rootDir>${PLATFORM_SUITE_PATTERN}**/*.test.ts?(x)`],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],

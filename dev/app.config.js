@@ -1,7 +1,7 @@
 const { expo } = require('../app.json');
 
 // Native projects are generated from the root config, whose asset and plugin paths are relative.
-const { name, slug, version, orientation, userInterfaceStyle, backgroundColor } = expo;
+const { name, slug, version, orientation, userInterfaceStyle, backgroundColor, experiments } = expo;
 
 module.exports = {
   name,
@@ -10,6 +10,7 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   backgroundColor,
+  experiments,
   platforms: [...expo.platforms, 'web'],
   ios: { bundleIdentifier: expo.ios.bundleIdentifier },
   android: { package: expo.android.package },

@@ -111,12 +111,19 @@ export function seedSampleWeek(drawStore: DrawStore, nowMs: number): void {
   ]);
 }
 
+/** Saves the first two `results` as last week's visit to Maple St, and the rest as today's. */
+function addRepeatVisit(drawStore: DrawStore, nowMs: number, results: SampleResult[]) {
+  const siteId = addSite(drawStore, 'Maple St', nowMs);
+  addVisit(drawStore, siteId, getPastAfternoonMs(nowMs, 7), results.slice(0, 2));
+  addVisit(drawStore, siteId, nowMs, results.slice(2));
+}
+
 export function seedShortLog(drawStore: DrawStore, nowMs: number): void {
   const results = createGasolineResults([
     [10.62, 7.1, 4.22],
     [8.8, 6.95],
   ]);
-  addVisit(drawStore, addSite(drawStore, 'Maple St', nowMs), nowMs, results);
+  addRepeatVisit(drawStore, nowMs, results);
 }
 
 /** Fills the log, with a site name, pump number, grade name and note of the maximum lengths. */
@@ -134,11 +141,6 @@ export function seedManySites(drawStore: DrawStore, nowMs: number): void {
   for (let storeNumber = 2; storeNumber <= 500; storeNumber++) {
     addSite(drawStore, `Store ${storeNumber}`, nowMs);
   }
-  addVisit(
-    drawStore,
-    addSite(drawStore, 'Maple St', nowMs),
-    nowMs,
-    createFullLogResults('Kerosene'),
-  );
+  addRepeatVisit(drawStore, nowMs, createFullLogResults('Kerosene'));
   drawStore.saveSettings({ ...drawStore.getSettings(), limitNoticeSeen: true });
 }

@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { colors, MAX_DISPLAY_FONT_SCALE } from '@/theme';
@@ -24,37 +23,15 @@ type Props = {
   onPress: () => void;
 };
 
-/** Memoized apart from the button, whose `onPress` is usually a new function on every render. */
-const ButtonContent = memo(function ButtonContent({
+/** In a `ButtonRow`, a filled button takes most of the free width. */
+export function ActionButton({
   label,
   variant = 'primary',
   icon: Icon,
   isDisabled,
-}: Omit<Props, 'onPress'>) {
+  onPress,
+}: Props) {
   const { className, color } = isDisabled ? DISABLED_APPEARANCE : VARIANTS[variant];
-  return (
-    <View
-      className={clsx(
-        'min-h-14 flex-row items-center justify-center gap-2 rounded-xl border px-4 py-2',
-        className,
-      )}
-    >
-      {Icon && <Icon size={22} strokeWidth={2.25} color={colors[color]} />}
-      <AppText
-        variant="heading"
-        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-        color={color}
-        className="shrink text-center"
-      >
-        {label}
-      </AppText>
-    </View>
-  );
-});
-
-/** In a `ButtonRow`, a filled button takes most of the free width. */
-export function ActionButton({ onPress, ...contentProps }: Props) {
-  const { label, variant, isDisabled } = contentProps;
   return (
     <ScalingPressable
       label={label}
@@ -62,7 +39,22 @@ export function ActionButton({ onPress, ...contentProps }: Props) {
       isDisabled={isDisabled}
       onPress={onPress}
     >
-      <ButtonContent {...contentProps} />
+      <View
+        className={clsx(
+          'min-h-14 flex-row items-center justify-center gap-2 rounded-xl border px-4 py-2',
+          className,
+        )}
+      >
+        {Icon && <Icon size={22} strokeWidth={2.25} color={colors[color]} />}
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          color={color}
+          className="shrink text-center"
+        >
+          {label}
+        </AppText>
+      </View>
     </ScalingPressable>
   );
 }

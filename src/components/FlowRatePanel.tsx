@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { getFlowStatus, isImplausiblyFast } from '@/domain/flowRate';
@@ -19,7 +18,7 @@ type Props = {
   isCompact?: boolean;
 };
 
-export const FlowRatePanel = memo(function FlowRatePanel({ gpm, grade, isCompact }: Props) {
+export function FlowRatePanel({ gpm, grade, isCompact }: Props) {
   const status = gpm === null ? null : getFlowStatus({ gpm, grade });
   const color = status ? FLOW_STATUS_APPEARANCE[status].color : 'green';
   const statusPill = status && (
@@ -55,4 +54,4 @@ export const FlowRatePanel = memo(function FlowRatePanel({ gpm, grade, isCompact
       {decimalWarning}
     </InstrumentPanel>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Text, View, type TextStyle } from 'react-native';
 
 import { colors, fontFamilies, type ColorToken } from '@/theme';
@@ -67,7 +67,7 @@ type Props = {
   align?: 'center' | 'right';
 };
 
-export const LedDisplay = memo(function LedDisplay({
+export function LedDisplay({
   label,
   text,
   template = '',
@@ -106,4 +106,4 @@ export const LedDisplay = memo(function LedDisplay({
       )}
     </View>
   );
-});
+}

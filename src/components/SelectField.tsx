@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 
 import { colors } from '@/theme';
@@ -8,25 +7,6 @@ import { colors } from '@/theme';
 import { AppText } from './AppText';
 
 type Props = { label: string; value: string; className?: string; onPress: () => void };
-
-const SelectFieldContent = memo(function SelectFieldContent({
-  label,
-  value,
-}: Pick<Props, 'label' | 'value'>) {
-  return (
-    <>
-      <View className="flex-row items-center justify-between gap-1">
-        <AppText variant="label" color="muted">
-          {label}
-        </AppText>
-        <ChevronDown size={16} color={colors.muted} />
-      </View>
-      <AppText variant="strong" numberOfLines={1}>
-        {value}
-      </AppText>
-    </>
-  );
-});
 
 /** Shows the current value of a picker and opens it. */
 export function SelectField({ label, value, className, onPress }: Props) {
@@ -45,7 +25,15 @@ export function SelectField({ label, value, className, onPress }: Props) {
       )}
       onPress={handlePress}
     >
-      <SelectFieldContent label={label} value={value} />
+      <View className="flex-row items-center justify-between gap-1">
+        <AppText variant="label" color="muted">
+          {label}
+        </AppText>
+        <ChevronDown size={16} color={colors.muted} />
+      </View>
+      <AppText variant="strong" numberOfLines={1}>
+        {value}
+      </AppText>
     </Pressable>
   );
 }

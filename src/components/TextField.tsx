@@ -52,7 +52,7 @@ export function TextField({
   label,
   variant = 'text',
   errorMessage,
-  isInvalid = errorMessage !== undefined,
+  isInvalid,
   onFocus,
   onBlur,
   ...inputProps
@@ -75,7 +75,7 @@ export function TextField({
         aria-label={label}
         className={clsx(
           'rounded-xl border-2 px-3 font-roboto-bold',
-          isInvalid ? 'border-red' : validBorderClass,
+          isInvalid || errorMessage ? 'border-red' : validBorderClass,
           className,
         )}
         keyboardAppearance="dark"

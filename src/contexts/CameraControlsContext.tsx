@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState, type PropsWithChildren } from 'react';
+import { createContext, useState, type PropsWithChildren } from 'react';
 
 import type { CameraControls } from '@/services/types';
 
@@ -14,8 +14,9 @@ const CameraControlsContext = createContext<CameraControlsContextValue | null>(n
 /** Carries the torch and the zoom step from one preview to the next, until the app closes. */
 export function CameraControlsProvider({ children }: PropsWithChildren) {
   const [controls, setControls] = useState<CameraControls>({ isTorchOn: false, zoomStep: 'wide' });
-  const value = useMemo(() => ({ controls, setControls }), [controls]);
-  return <CameraControlsContext value={value}>{children}</CameraControlsContext>;
+  return (
+    <CameraControlsContext value={{ controls, setControls }}>{children}</CameraControlsContext>
+  );
 }
 
 export function useCameraControls(): CameraControlsContextValue {

@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState, type PropsWithChildren } from 'react';
+import { createContext, useState, type PropsWithChildren } from 'react';
 
 import { createDraw, findDrawToEvict, type Draw, type DrawDetails } from '@/domain/draw';
 import type { Measurement } from '@/domain/measurement';
@@ -34,10 +34,7 @@ export function DrawLogProvider({ children }: PropsWithChildren) {
   const [draws, reloadDraws] = useStoreQuery(drawStore.listDraws);
   const [sites, reloadSites] = useStoreQuery(drawStore.listSites);
   const [hasEvictedDraw, setHasEvictedDraw] = useState(false);
-  const siteNamesById = useMemo(
-    () => new Map<string | null, string>(sites.map((site) => [site.id, site.name])),
-    [sites],
-  );
+  const siteNamesById = new Map<string | null, string>(sites.map((site) => [site.id, site.name]));
 
   const value: DrawLogContextValue = {
     draws,

@@ -1,9 +1,21 @@
+import isEqual from 'fast-deep-equal';
 import { useReducer } from 'react';
 
+/** An unchanged row keeps its identity, so that a list re-renders only the rows that changed. */
+function reuseUnchangedRows<Row extends { id: string }>(previousRows: Row[], rows: Row[]): Row[] {
+  const previousRowsById = new Map(previousRows.map((row) => [row.id, row]));
+  return rows.map((row) => {
+    const previousRow = previousRowsById.get(row.id);
+    return previousRow && isEqual(previousRow, row) ? previousRow : row;
+  });
+}
+
 /**
- * Returns the result of `readStore` and a function that reads it again. A reducer runs during
- * render, so a failed read reaches the error boundary instead of leaving a stale result on screen.
+ * Returns the rows of `readRows` and a function that reads them again. A reducer runs during
+ * render, so a failed read reaches the error boundary instead of leaving stale rows on screen.
  */
-export function useStoreQuery<Result>(readStore: () => Result): [Result, () => void] {
-  return useReducer(readStore, undefined, readStore);
+export function useStoreQuery<Row extends { id: string }>(
+  readRows: () => Row[],
+): [Row[], () => void] {
+  return useReducer((rows: Row[]) => reuseUnchangedRows(rows, readRows()), undefined, readRows);
 }

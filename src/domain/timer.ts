@@ -72,6 +72,12 @@ export function isManualDraw(draw: StartedDraw): boolean {
   return draw.startTotal === null;
 }
 
+export function isRunningCameraDraw(
+  timer: TimerState,
+): timer is RunningTimer & { startTotal: number } {
+  return timer.status === 'running' && !isManualDraw(timer);
+}
+
 /** Begins, or retakes, the capture of the start total. */
 export function beginStartCapture(timer: TimerState): TimerState {
   if (timer.status === 'idle') return { status: 'capturingStart', startTotal: null };

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { subscribeToAppState } from '@/contexts/useAppStateListener';
 
 /** Checks the permission at mount and on each return to the foreground, as from Settings. */
 export function useCameraPermissionCheck(onResult: (isGranted: boolean) => void): void {
@@ -16,12 +16,12 @@ export function useCameraPermissionCheck(onResult: (isGranted: boolean) => void)
     }
 
     void checkPermission();
-    const subscription = AppState.addEventListener('change', (appState) => {
+    const unsubscribe = subscribeToAppState((appState) => {
       if (appState === 'active') void checkPermission();
     });
     return () => {
       isMounted = false;
-      subscription.remove();
+      unsubscribe();
     };
   }, [camera]);
 }

@@ -9,14 +9,18 @@ const TICK_INTERVAL_MS = 50;
 /** Re-renders the calling component on every tick while `timer` runs. */
 export function useElapsedMs(timer: TimerState): number {
   const { clock } = useServices();
-  const [, setTickCount] = useState(0);
+  const [lastTickMs, setLastTickMs] = useState(clock.getMonotonicMs);
   const isRunning = timer.status === 'running';
 
   useEffect(() => {
     if (!isRunning) return undefined;
-    const intervalId = setInterval(() => setTickCount((count) => count + 1), TICK_INTERVAL_MS);
+    const intervalId = setInterval(() => setLastTickMs(clock.getMonotonicMs()), TICK_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [isRunning]);
+  }, [isRunning, clock]);
 
-  return getElapsedMs(timer, clock.getMonotonicMs());
+  // Until a draw's first tick, `lastTickMs` precedes its start.
+  return getElapsedMs(
+    timer,
+    isRunning ? Math.max(lastTickMs, timer.startedAtMonotonic) : lastTickMs,
+  );
 }

@@ -48,8 +48,8 @@ export function useExport(): Exporter {
   return {
     isExporting,
 
-    exportCsv(draws, subject = 'Draws', dayMs = clock.getWallTimeMs()) {
-      const fileName = buildFileName(subject, dayMs, 'csv');
+    exportCsv(draws, subject = 'Draws', dayMs) {
+      const fileName = buildFileName(subject, dayMs ?? clock.getWallTimeMs(), 'csv');
       void runExport('CSV', () => fileSharer.shareCsv(fileName, buildDrawsCsv(draws, getSiteName)));
     },
 

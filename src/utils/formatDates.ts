@@ -15,25 +15,27 @@ export function formatDateTime(timestamp: Timestamp): string {
   return format(timestamp, 'MMM d, yyyy, h:mm a');
 }
 
-/** Formats as "Jan 6", adding the year when it differs from that of `nowMs`. */
-export function formatShortDate(timestamp: Timestamp, nowMs: number): string {
-  return format(timestamp, isSameYear(timestamp, nowMs) ? 'MMM d' : 'MMM d, yyyy');
+/** Formats as "Jan 6", adding the year when it differs from that of `todayMs`. */
+export function formatShortDate(timestamp: Timestamp, todayMs: number): string {
+  return format(timestamp, isSameYear(timestamp, todayMs) ? 'MMM d' : 'MMM d, yyyy');
 }
 
 /** Formats as "Today, Jan 8" or "Wed, Jan 6". */
-export function formatDayWithDate(timestamp: Timestamp, nowMs: number): string {
-  const dayName = isSameDay(timestamp, nowMs) ? 'Today' : format(timestamp, 'EEE');
-  return `${dayName}, ${formatShortDate(timestamp, nowMs)}`;
+export function formatDayWithDate(timestamp: Timestamp, todayMs: number): string {
+  const dayName = isSameDay(timestamp, todayMs) ? 'Today' : format(timestamp, 'EEE');
+  return `${dayName}, ${formatShortDate(timestamp, todayMs)}`;
 }
 
 /** Formats as "Today" or "Wed, Jan 6". */
-export function formatDay(timestamp: Timestamp, nowMs: number): string {
-  return isSameDay(timestamp, nowMs) ? 'Today' : formatDayWithDate(timestamp, nowMs);
+export function formatDay(timestamp: Timestamp, todayMs: number): string {
+  return isSameDay(timestamp, todayMs) ? 'Today' : formatDayWithDate(timestamp, todayMs);
 }
 
-/** Formats as the time on the day of `nowMs`, and as the date on any other day. */
-export function formatTimeOrDate(timestamp: Timestamp, nowMs: number): string {
-  return isSameDay(timestamp, nowMs) ? formatTime(timestamp) : formatShortDate(timestamp, nowMs);
+/** Formats as the time on the day of `todayMs`, and as the date on any other day. */
+export function formatTimeOrDate(timestamp: Timestamp, todayMs: number): string {
+  return isSameDay(timestamp, todayMs)
+    ? formatTime(timestamp)
+    : formatShortDate(timestamp, todayMs);
 }
 
 /** Formats as "Friday, January 8, 2027". */

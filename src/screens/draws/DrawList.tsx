@@ -4,8 +4,8 @@ import { FlatList, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { LIST_PROPS } from '@/components/listProps';
 import { useDrawLog } from '@/contexts/DrawLogContext';
-import { useServices } from '@/contexts/ServicesContext';
 import type { Draw } from '@/domain/draw';
+import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import { formatDay } from '@/utils/formatDates';
 import { groupDrawsByDay, type DrawDay } from '@/utils/groupDrawsByDay';
 
@@ -23,7 +23,7 @@ type Props = {
 
 /** A virtualized list of draws under day headings, with swipe to delete. */
 export function DrawList({ draws, countLabel, header, emptyState, onOpenDraw }: Props) {
-  const nowMs = useServices().clock.getWallTimeMs();
+  const todayStartMs = useTodayStartMs();
   const { getSiteName } = useDrawLog();
   const [drawToDelete, setDrawToDelete] = useState<Draw | null>(null);
   const items = groupDrawsByDay(draws).flatMap((day) => [day, ...day.draws]);
@@ -47,7 +47,7 @@ export function DrawList({ draws, countLabel, header, emptyState, onOpenDraw }: 
     return (
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-2">
         <AppText role="heading" variant="overline" color="muted">
-          {formatDay(item.dayStartMs, nowMs)}
+          {formatDay(item.dayStartMs, todayStartMs)}
         </AppText>
         {index === 0 && (
           <AppText variant="caption" color="muted">

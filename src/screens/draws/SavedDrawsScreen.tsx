@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import Timer from 'lucide-react-native/icons/timer';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -31,10 +31,6 @@ export function SavedDrawsScreen({ navigation }: ScreenProps<'SavedDraws'>) {
   const { draws, getSiteName } = useDrawLog();
   const [query, setQuery] = useState('');
   const listedDraws = filterBySiteName(draws, query, (draw) => getSiteName(draw.siteId));
-  const openDraw = useCallback(
-    (drawId: string) => navigation.navigate('DrawDetail', { drawId }),
-    [navigation],
-  );
 
   const header = (
     <HeaderBar title="Saved Draws" onBack={() => navigation.goBack()}>
@@ -75,7 +71,7 @@ export function SavedDrawsScreen({ navigation }: ScreenProps<'SavedDraws'>) {
             message="Check the spelling, or try part of the name."
           />
         }
-        onOpenDraw={openDraw}
+        onOpenDraw={(drawId) => navigation.navigate('DrawDetail', { drawId })}
       />
     </ScreenLayout>
   );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { FlatList } from 'react-native';
 
 import { LIST_PROPS } from '@/components/listProps';
@@ -9,7 +8,7 @@ import { LinkRow } from './LinkRow';
 
 type Props = { onSelect: (notice: LicenseNotice) => void };
 
-export const LicenseList = memo(function LicenseList({ onSelect }: Props) {
+export function LicenseList({ onSelect }: Props) {
   return (
     <FlatList
       {...LIST_PROPS}
@@ -25,4 +24,4 @@ export const LicenseList = memo(function LicenseList({ onSelect }: Props) {
       )}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -16,10 +16,10 @@ export function LicensesSheet({ onClose }: Props) {
   const [selectedNotice, setSelectedNotice] = useState<LicenseNotice | null>(null);
   const { height } = useWindowDimensions();
 
-  const showNotice = useCallback((notice: LicenseNotice | null) => {
+  function showNotice(notice: LicenseNotice | null) {
     setSelectedNotice(notice);
     AccessibilityInfo.announceForAccessibility(notice?.name ?? LICENSES_TITLE);
-  }, []);
+  }
 
   return (
     <BottomSheet

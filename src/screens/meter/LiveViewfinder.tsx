@@ -1,8 +1,7 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Viewfinder } from '@/components/Viewfinder';
-import { roundGpm } from '@/domain/flowRate';
 import { estimateLiveGpm } from '@/domain/recognition';
 import type { RunningTimer } from '@/domain/timer';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
@@ -10,18 +9,17 @@ import { useTotalRecognition } from '@/hooks/useTotalRecognition';
 
 type Props = {
   timer: RunningTimer;
-  /** Receives the displayed value of each usable frame, so that an equal one renders nothing. */
   onEstimate: (gpm: number) => void;
 };
 
-export const LiveViewfinder = memo(function LiveViewfinder({ timer, onEstimate }: Props) {
+export function LiveViewfinder({ timer, onEstimate }: Props) {
   const isShortScreen = useIsShortScreen();
   const [isLastFrameUsable, setIsLastFrameUsable] = useState(false);
   const { preview, cameraStatus } = useTotalRecognition({
     onFrame(sample) {
       const gpm = sample && estimateLiveGpm(timer, sample);
       setIsLastFrameUsable(gpm !== null);
-      if (gpm !== null) onEstimate(roundGpm(gpm));
+      if (gpm !== null) onEstimate(gpm);
     },
   });
 
@@ -34,4 +32,4 @@ export const LiveViewfinder = memo(function LiveViewfinder({ timer, onEstimate }
       />
     </View>
   );
-});
+}

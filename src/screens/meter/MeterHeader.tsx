@@ -1,5 +1,4 @@
 import Feather from '@expo/vector-icons/Feather';
-import { memo } from 'react';
 
 import { HeaderBar } from '@/components/HeaderBar';
 import { IconButton, type IconProps } from '@/components/IconButton';
@@ -15,11 +14,11 @@ function HelpIcon(props: IconProps) {
 
 type Props = Pick<ScreenProps<'Meter'>, 'navigation'>;
 
-export const MeterHeader = memo(function MeterHeader({ navigation }: Props) {
+export function MeterHeader({ navigation }: Props) {
   return (
     <HeaderBar title="DrawRate">
       <IconButton label="Sites" icon={SitesIcon} onPress={() => navigation.navigate('Sites')} />
       <IconButton label="Help" icon={HelpIcon} onPress={() => navigation.navigate('Help')} />
     </HeaderBar>
   );
-});
+}

@@ -21,9 +21,9 @@ const INDICATORS = {
   stopped: STOPPED,
 } as const;
 
-type Props = { timer: TimerState; gpmLabel?: string; gpm?: number | null };
+type Props = { timer: TimerState; gpmLabel: string; gpm: number | null };
 
-export function MeterPanel({ timer, gpmLabel = 'Flow rate', gpm = null }: Props) {
+export function MeterPanel({ timer, gpmLabel, gpm }: Props) {
   const { label, color } = INDICATORS[timer.status];
   const isShortScreen = useIsShortScreen();
   return (

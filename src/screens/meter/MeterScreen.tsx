@@ -1,13 +1,19 @@
+import { View } from 'react-native';
+
+import { DeferredContent } from '@/components/DeferredContent';
 import { ScreenLayout } from '@/components/ScreenLayout';
+import { ScrollContent } from '@/components/ScrollContent';
 import { useTimer } from '@/contexts/TimerContext';
-import { isStarted } from '@/domain/timer';
+import { IDLE_TIMER, isStarted } from '@/domain/timer';
 import type { ScreenProps } from '@/routes/types';
 
-import { IdleMeter } from './IdleMeter';
+import { CurrentDrawSummary } from './CurrentDrawSummary';
+import { DrawSetup } from './DrawSetup';
 import { MeterHeader } from './MeterHeader';
+import { MeterInstruments } from './MeterInstruments';
 import { MeterSheets } from './MeterSheets';
-import { RunningMeter } from './RunningMeter';
 import { StartControls } from './StartControls';
+import { StopControls } from './StopControls';
 
 export function MeterScreen({ navigation }: ScreenProps<'Meter'>) {
   const { timer, prompt } = useTimer();
@@ -19,7 +25,20 @@ export function MeterScreen({ navigation }: ScreenProps<'Meter'>) {
       header={<MeterHeader navigation={navigation} />}
       footer={!isTiming && <StartControls />}
     >
-      {isTiming ? <RunningMeter timer={timer} /> : <IdleMeter navigation={navigation} />}
+      <View className="shrink">
+        <ScrollContent>
+          <MeterInstruments timer={isTiming ? timer : IDLE_TIMER} />
+          {isTiming ? (
+            <CurrentDrawSummary timer={timer} />
+          ) : (
+            // After Save, this mounts during the transition back to the Meter.
+            <DeferredContent>
+              <DrawSetup navigation={navigation} />
+            </DeferredContent>
+          )}
+        </ScrollContent>
+      </View>
+      {isTiming && <StopControls />}
       <MeterSheets />
     </ScreenLayout>
   );

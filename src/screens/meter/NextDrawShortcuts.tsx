@@ -3,19 +3,19 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { ButtonRow } from '@/components/ButtonRow';
 import { ShortcutChip } from '@/components/ShortcutChip';
 import { useDrawLog } from '@/contexts/DrawLogContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { getFuelName } from '@/domain/grade';
 import { suggestNextDraws } from '@/domain/suggestions';
+import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import { listOtherVisits } from '@/utils/groupDrawsByDay';
 
 import { useTagSelection } from './useTagSelection';
 
 export function NextDrawShortcuts() {
-  const nowMs = useServices().clock.getWallTimeMs();
+  const todayStartMs = useTodayStartMs();
   const { selectedTags, selectTags } = useTagSelection();
   const { draws } = useDrawLog();
-  const otherVisits = listOtherVisits(draws, selectedTags.siteId, nowMs);
-  const todayDraws = draws.filter((draw) => isSameDay(draw.createdAt, nowMs));
+  const otherVisits = listOtherVisits(draws, selectedTags.siteId, todayStartMs);
+  const todayDraws = draws.filter((draw) => isSameDay(draw.createdAt, todayStartMs));
   const { nextGrade, nextPump } = suggestNextDraws(todayDraws, selectedTags, otherVisits);
   if (!nextGrade && !nextPump) return null;
 

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { DrawRow } from '@/components/DrawRow';
 import { useDrawLog } from '@/contexts/DrawLogContext';
-import { useServices } from '@/contexts/ServicesContext';
+import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import { colors } from '@/theme';
 import { formatTimeOrDate } from '@/utils/formatDates';
 
@@ -13,7 +13,7 @@ const RECENT_DRAW_COUNT = 5;
 type Props = { onOpenDraw: (drawId: string) => void; onSeeAll: () => void };
 
 export function RecentDraws({ onOpenDraw, onSeeAll }: Props) {
-  const nowMs = useServices().clock.getWallTimeMs();
+  const todayStartMs = useTodayStartMs();
   const { draws, getSiteName } = useDrawLog();
 
   return (
@@ -38,7 +38,7 @@ export function RecentDraws({ onOpenDraw, onSeeAll }: Props) {
             key={draw.id}
             draw={draw}
             siteName={getSiteName(draw.siteId)}
-            timeLabel={formatTimeOrDate(draw.createdAt, nowMs)}
+            timeLabel={formatTimeOrDate(draw.createdAt, todayStartMs)}
             onPress={() => onOpenDraw(draw.id)}
           />
         ))}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
 import { FormTextField } from '@/components/FormTextField';
@@ -9,8 +8,7 @@ import { CurrentTagSelectors } from '../meter/CurrentTagSelectors';
 
 type Props = { control: Control<ReadingDraft> };
 
-/** Memoized, so that typing the gallons does not re-render these fields. */
-export const DrawDetailFields = memo(function DrawDetailFields({ control }: Props) {
+export function DrawDetailFields({ control }: Props) {
   const {
     field: { value: offsetGal, onChange: setOffsetGal },
   } = useController({ control, name: 'offsetGal' });
@@ -22,4 +20,4 @@ export const DrawDetailFields = memo(function DrawDetailFields({ control }: Prop
       <FormTextField control={control} name="noteText" label="Note" variant="note" />
     </>
   );
-});
+}

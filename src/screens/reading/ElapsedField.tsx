@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -7,7 +6,7 @@ import { MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
 type Props = { elapsedMs: number };
 
-export const ElapsedField = memo(function ElapsedField({ elapsedMs }: Props) {
+export function ElapsedField({ elapsedMs }: Props) {
   return (
     <View className="gap-1">
       <AppText
@@ -23,4 +22,4 @@ export const ElapsedField = memo(function ElapsedField({ elapsedMs }: Props) {
       </View>
     </View>
   );
-});
+}

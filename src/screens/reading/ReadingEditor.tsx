@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { CalculationCard } from '@/components/CalculationCard';
 import { DeferredContent } from '@/components/DeferredContent';
 import { FlowRatePanel } from '@/components/FlowRatePanel';
@@ -20,8 +18,7 @@ import { useReadingForm } from './useReadingForm';
 
 type Props = Pick<ScreenProps<'EnterReading'>, 'navigation'> & { timer: StoppedTimer };
 
-/** Memoized, so that Save does not re-render a form that is about to close. */
-export const ReadingEditor = memo(function ReadingEditor({ timer, navigation }: Props) {
+export function ReadingEditor({ timer, navigation }: Props) {
   const { grade } = useSettings().selectedTags;
   const isShortScreen = useIsShortScreen();
   const readingForm = useReadingForm(timer);
@@ -48,4 +45,4 @@ export const ReadingEditor = memo(function ReadingEditor({ timer, navigation }: 
       </ScrollContent>
     </ScreenLayout>
   );
-});
+}

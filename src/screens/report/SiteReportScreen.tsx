@@ -26,8 +26,7 @@ export function SiteReportScreen({ navigation, route }: ScreenProps<'SiteReport'
   const { timer } = useTimer();
   const [selectedDayStartMs, setSelectedDayStartMs] = useState<number>();
   const siteName = getSiteName(siteId);
-  const siteDraws = draws.filter((draw) => draw.siteId === siteId);
-  const visits = groupDrawsByDay(siteDraws);
+  const visits = groupDrawsByDay(draws.filter((draw) => draw.siteId === siteId));
   const visit = visits.find(({ dayStartMs }) => dayStartMs === selectedDayStartMs) ?? visits[0];
 
   function openMeter(tags: DrawTags) {
@@ -65,8 +64,7 @@ export function SiteReportScreen({ navigation, route }: ScreenProps<'SiteReport'
       <VisitResults
         key={visit.dayStartMs}
         visit={visit}
-        siteDraws={siteDraws}
-        isUnassigned={siteId === null}
+        siteId={siteId}
         visitSelector={
           <VisitSelector visits={visits} selectedVisit={visit} onSelect={setSelectedDayStartMs} />
         }

@@ -1,12 +1,9 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
 import { useDrawLog } from '@/contexts/DrawLogContext';
-import { useServices } from '@/contexts/ServicesContext';
-import type { Draw } from '@/domain/draw';
 import {
   buildNarrowGrids,
   countUntestedCells,
@@ -14,6 +11,7 @@ import {
 } from '@/domain/resultGrid';
 import { buildVisitReport } from '@/domain/visitReport';
 import { useHasEverEvictedDraw } from '@/hooks/useHasEverEvictedDraw';
+import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import { listOtherVisits, type DrawDay } from '@/utils/groupDrawsByDay';
 import { INCOMPLETE_VISIT_WARNING } from '@/utils/incompleteVisitLabels';
 
@@ -23,25 +21,16 @@ import { StatusCounts } from './StatusCounts';
 
 type Props = Required<GridActions> & {
   visit: DrawDay;
-  /** The draws of every visit, ordered newest first. */
-  siteDraws: Draw[];
-  isUnassigned: boolean;
+  siteId: string | null;
   visitSelector: ReactNode;
 };
 
-export function VisitResults({
-  visit,
-  siteDraws,
-  isUnassigned,
-  visitSelector,
-  onOpenDraw,
-  onTest,
-}: Props) {
-  const isToday = isSameDay(visit.dayStartMs, useServices().clock.getWallTimeMs());
+export function VisitResults({ visit, siteId, visitSelector, onOpenDraw, onTest }: Props) {
+  const isToday = visit.dayStartMs === useTodayStartMs();
   const { draws: allDraws } = useDrawLog();
   const hasEverEvictedDraw = useHasEverEvictedDraw();
   const report = buildVisitReport(visit.draws, allDraws, hasEverEvictedDraw);
-  const otherVisits = listOtherVisits(siteDraws, siteDraws[0]?.siteId ?? null, visit.dayStartMs);
+  const otherVisits = listOtherVisits(allDraws, siteId, visit.dayStartMs);
   const grids = buildNarrowGrids(report.latestDraws, isToday ? otherVisits : undefined);
   const omittedGrades = isToday ? listOmittedGasolineGrades(grids) : [];
 
@@ -61,7 +50,7 @@ export function VisitResults({
               No {omittedGrades.join(' or ')} draws here. Save one to add its column.
             </AppText>
           )}
-          {isUnassigned && (
+          {siteId === null && (
             <AppText variant="caption" color="muted">
               These draws may come from different stations. Give them a site to see likely causes
               and retests.

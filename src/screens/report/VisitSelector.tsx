@@ -5,7 +5,7 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { OptionRow } from '@/components/OptionRow';
 import { ScrollContent } from '@/components/ScrollContent';
 import { SelectField } from '@/components/SelectField';
-import { useServices } from '@/contexts/ServicesContext';
+import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import { formatDayWithDate } from '@/utils/formatDates';
 import { formatCount } from '@/utils/formatNumbers';
 import type { DrawDay } from '@/utils/groupDrawsByDay';
@@ -13,11 +13,11 @@ import type { DrawDay } from '@/utils/groupDrawsByDay';
 type Props = { visits: DrawDay[]; selectedVisit: DrawDay; onSelect: (dayStartMs: number) => void };
 
 export function VisitSelector({ visits, selectedVisit, onSelect }: Props) {
-  const nowMs = useServices().clock.getWallTimeMs();
+  const todayStartMs = useTodayStartMs();
   const [isOpen, setIsOpen] = useState(false);
 
   function formatVisit({ dayStartMs, draws }: DrawDay): string {
-    return `${formatDayWithDate(dayStartMs, nowMs)} · ${formatCount(draws.length, 'draw')}`;
+    return `${formatDayWithDate(dayStartMs, todayStartMs)} · ${formatCount(draws.length, 'draw')}`;
   }
 
   function selectVisit({ dayStartMs }: DrawDay) {

@@ -8,19 +8,21 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { useDrawLog } from '@/contexts/DrawLogContext';
-import { useServices } from '@/contexts/ServicesContext';
 import type { Draw } from '@/domain/draw';
 import type { Site, UNASSIGNED_SITE } from '@/domain/site';
+import { useTodayStartMs } from '@/hooks/useTodayStartMs';
 import { colors } from '@/theme';
 import { formatShortDate } from '@/utils/formatDates';
 import { formatCount } from '@/utils/formatNumbers';
 
-function formatActivity(draws: Draw[], nowMs: number): string {
+function formatActivity(draws: Draw[], todayStartMs: number): string {
   const [latestDraw] = draws;
   if (!latestDraw) return 'No draws yet';
 
   const { createdAt } = latestDraw;
-  const latestDay = isSameDay(createdAt, nowMs) ? 'today' : formatShortDate(createdAt, nowMs);
+  const latestDay = isSameDay(createdAt, todayStartMs)
+    ? 'today'
+    : formatShortDate(createdAt, todayStartMs);
   return `${formatCount(draws.length, 'draw')} · last tested ${latestDay}`;
 }
 
@@ -33,7 +35,7 @@ type Props = {
 export const SiteRow = memo(function SiteRow({ site, onOpenReport, onOpenActions }: Props) {
   const { name } = site;
   const draws = useDrawLog().draws.filter((draw) => draw.siteId === site.id);
-  const activity = formatActivity(draws, useServices().clock.getWallTimeMs());
+  const activity = formatActivity(draws, useTodayStartMs());
   const Icon = site.id === null ? MapPinOff : MapPin;
 
   return (

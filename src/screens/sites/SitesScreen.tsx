@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -39,15 +39,14 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
     setIsAddingSite(false);
   }
 
-  const openReport = useCallback(
-    (siteId: string | null) => navigation.navigate('SiteReport', { siteId }),
-    [navigation],
-  );
+  function openReport(siteId: string | null) {
+    navigation.navigate('SiteReport', { siteId });
+  }
 
-  const openActions = useCallback((site: Site) => {
+  function openActions(site: Site) {
     Keyboard.dismiss();
     setSelectedSite(site);
-  }, []);
+  }
 
   return (
     <ScreenLayout
