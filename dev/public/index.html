@@ -33,6 +33,12 @@
         flex-shrink: 0;
       }
 
+      /* A covered screen keeps its layout, as on a phone. The browser's stack would discard it. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
+
       input,
       textarea,
       [tabindex='-1'] {
