@@ -14,6 +14,7 @@ import type {
 import { drawDispenser, PHOTO_SIZE } from './drawDispenser';
 
 const STARTUP_DELAY_MS = 300;
+const SHUTTER_DELAY_MS = 200;
 const REDRAW_INTERVAL_MS = 100;
 const MAGNIFICATIONS = { wide: 1, close: 1.2 };
 /** Hand shake, without which one rejected frame of a steady display would repeat indefinitely. */
@@ -67,7 +68,8 @@ export function createSimulatedCamera({ clock, condition, getTotalGal }: Options
       const canvas = canvasRef.current!;
       let redrawIntervalId: ReturnType<typeof setInterval> | undefined;
 
-      function takeFrame(): FrameCapture {
+      async function captureFrame(): Promise<FrameCapture> {
+        await new Promise((resolve) => setTimeout(resolve, SHUTTER_DELAY_MS));
         if (condition === 'sideways') return { isSideways: true };
         const capturedAtMonotonicMs = clock.getMonotonicMs();
         drawPhoto(canvas, capturedAtMonotonicMs);
@@ -80,7 +82,7 @@ export function createSimulatedCamera({ clock, condition, getTotalGal }: Options
           () => drawPhoto(canvas, clock.getMonotonicMs()),
           REDRAW_INTERVAL_MS,
         );
-        onSourceChange({ captureFrame: () => Promise.resolve(takeFrame()) });
+        onSourceChange({ captureFrame });
       }
 
       const startupTimeoutId = setTimeout(

@@ -39,6 +39,11 @@
         content-visibility: hidden;
       }
 
+      /* On a phone, no descendant of such a view can opt back in, as a toast does here. */
+      .pointer-events-none * {
+        pointer-events: none !important;
+      }
+
       input,
       textarea,
       [tabindex='-1'] {
