@@ -1,19 +1,11 @@
-import {
-  startTransition,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
-
-type Props = PropsWithChildren<{ fallback?: ReactNode }>;
+import { startTransition, useEffect, useState, type PropsWithChildren } from 'react';
 
 /**
  * Mounts `children` in a later, interruptible render. Unlike `useDeferredValue`, a nested instance
  * adds a further stage.
  */
-export function DeferredContent({ fallback = null, children }: Props) {
+export function DeferredContent({ children }: PropsWithChildren) {
   const [isMounted, setIsMounted] = useState(false);
   useEffect(() => startTransition(() => setIsMounted(true)), []);
-  return isMounted ? children : fallback;
+  return isMounted ? children : null;
 }

@@ -1,4 +1,4 @@
-import { PixelRatio, Pressable, View, type PressableProps } from 'react-native';
+import { Pressable, useWindowDimensions, View, type PressableProps } from 'react-native';
 
 import type { Draw } from '@/domain/draw';
 import { getFlowStatus, type FlowStatus } from '@/domain/flowRate';
@@ -52,6 +52,7 @@ type Props = Pick<PressableProps, 'accessibilityActions' | 'onAccessibilityActio
 };
 
 export function DrawRow({ draw, siteName, timeLabel, ...pressableProps }: Props) {
+  const { fontScale } = useWindowDimensions();
   const status = getFlowStatus(draw);
   const gpmText = formatGpm(draw.gpm);
   const labelParts = [siteName, `Pump ${draw.pumpNumber}`, getFuelName(draw), `${gpmText} GPM`];
@@ -68,7 +69,7 @@ export function DrawRow({ draw, siteName, timeLabel, ...pressableProps }: Props)
       <View
         className="shrink grow"
         style={{
-          flexBasis: MIN_TEXT_WIDTH_DP * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE),
+          flexBasis: MIN_TEXT_WIDTH_DP * Math.min(fontScale, MAX_FONT_SCALE),
         }}
       >
         <AppText variant="strong" numberOfLines={1}>

@@ -11,17 +11,17 @@ type Props = PropsWithChildren<{
   footer?: ReactNode;
 }>;
 
-/** A push transition cannot begin until the first render ends, so `children` mount during it. */
+/** A push transition cannot begin until the first render ends, so only `header` is part of it. */
 export function ScreenLayout({ header, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingContainer>
       <View className="flex-1 bg-screen" style={{ paddingBottom: insets.bottom }}>
         {header}
-        <View className="flex-1">
-          <DeferredContent>{children}</DeferredContent>
-        </View>
-        {footer && <View className="gap-2 border-t border-border px-4 py-2.5">{footer}</View>}
+        <DeferredContent>
+          <View className="flex-1">{children}</View>
+          {footer && <View className="gap-2 border-t border-border px-4 py-2.5">{footer}</View>}
+        </DeferredContent>
       </View>
     </KeyboardAvoidingContainer>
   );

@@ -3,7 +3,7 @@ export const LIST_PROPS = {
   initialNumToRender: 8,
   maxToRenderPerBatch: 4,
   updateCellsBatchingPeriod: 16,
-  windowSize: 5,
+  windowSize: 3,
   keyboardDismissMode: 'on-drag',
   keyboardShouldPersistTaps: 'handled',
 } as const;

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { useReducer } from 'react';
+import { startTransition, useReducer } from 'react';
 
 /** An unchanged row keeps its identity, so that a list re-renders only the rows that changed. */
 function reuseUnchangedRows<Row extends { id: string }>(previousRows: Row[], rows: Row[]): Row[] {
@@ -11,11 +11,17 @@ function reuseUnchangedRows<Row extends { id: string }>(previousRows: Row[], row
 }
 
 /**
- * Returns the rows of `readRows` and a function that reads them again. A reducer runs during
- * render, so a failed read reaches the error boundary instead of leaving stale rows on screen.
+ * Returns the rows of `readRows`, and a function that reads them again in a transition, after the
+ * tap's own response. A reducer runs during render, so a failed read reaches the error boundary
+ * instead of leaving stale rows on screen.
  */
 export function useStoreQuery<Row extends { id: string }>(
   readRows: () => Row[],
 ): [Row[], () => void] {
-  return useReducer((rows: Row[]) => reuseUnchangedRows(rows, readRows()), undefined, readRows);
+  const [rows, reloadRows] = useReducer(
+    (previousRows: Row[]) => reuseUnchangedRows(previousRows, readRows()),
+    undefined,
+    readRows,
+  );
+  return [rows, () => startTransition(reloadRows)];
 }

@@ -1,5 +1,5 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 
 import { useTimer } from '@/contexts/TimerContext';
 import type { TimerState } from '@/domain/timer';
@@ -27,7 +27,10 @@ function createStackState(routeName: TimerRouteName) {
  */
 export function useTimerNavigation() {
   const ref = useNavigationContainerRef<RootStackParamList>();
-  const routeName = getTimerRouteName(useTimer().timer);
+  const { timer } = useTimer();
+  // Lags behind Stop by one render, so that the time freezes before the next screen mounts.
+  const wasRunning = useDeferredValue(timer.status === 'running');
+  const routeName = wasRunning ? null : getTimerRouteName(timer);
   const appliedRouteNameRef = useRef(routeName);
 
   useEffect(() => {

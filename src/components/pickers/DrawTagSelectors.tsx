@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Draw, DrawTags } from '@/domain/draw';
 import { getFuelName, listDistinctFuels, STANDARD_FUELS } from '@/domain/grade';
@@ -23,8 +23,10 @@ type Props = {
 /** The site, pump and grade fields, each with its picker. */
 export function DrawTagSelectors({ tags, sites, draws, onAddSite, onChange }: Props) {
   const [openPicker, setOpenPicker] = useState<'site' | 'pump' | 'grade' | null>(null);
-  const siteName = sites.find((site) => site.id === tags.siteId)?.name ?? UNASSIGNED_SITE.name;
-  const hasLargeText = PixelRatio.getFontScale() > MAX_DISPLAY_FONT_SCALE;
+  // A new site is selected one render before it joins `sites`.
+  const [addedSite, setAddedSite] = useState<Site>();
+  const selectedSite = [...sites, addedSite].find((site) => site?.id === tags.siteId);
+  const hasLargeText = useWindowDimensions().fontScale > MAX_DISPLAY_FONT_SCALE;
 
   function closePicker() {
     setOpenPicker(null);
@@ -35,11 +37,17 @@ export function DrawTagSelectors({ tags, sites, draws, onAddSite, onChange }: Pr
     closePicker();
   }
 
+  function addAndSelectSite(name: string) {
+    const site = onAddSite(name);
+    setAddedSite(site);
+    applyChanges({ siteId: site.id });
+  }
+
   return (
     <View className="flex-row flex-wrap gap-2">
       <SelectField
         label="Site"
-        value={siteName}
+        value={(selectedSite ?? UNASSIGNED_SITE).name}
         className={hasLargeText ? 'w-full' : 'grow-[8] basis-20'}
         onPress={() => setOpenPicker('site')}
       />
@@ -56,7 +64,7 @@ export function DrawTagSelectors({ tags, sites, draws, onAddSite, onChange }: Pr
           sites={sites}
           selectedSiteId={tags.siteId}
           onSelect={(siteId) => applyChanges({ siteId })}
-          onAddSite={(name) => applyChanges({ siteId: onAddSite(name).id })}
+          onAddSite={addAndSelectSite}
           onClose={closePicker}
         />
       )}

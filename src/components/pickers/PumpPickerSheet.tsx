@@ -1,15 +1,9 @@
-import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
-
 import { parsePumpNumber } from '@/domain/pump';
-import { MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
-import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { ScrollContent } from '../ScrollContent';
 import { SingleFieldForm } from '../SingleFieldForm';
-
-const PRESET_PUMP_NUMBERS = Array.from({ length: 25 }, (_, index) => String(index + 1));
+import { PRESET_PUMP_NUMBERS, PumpGrid } from './PumpGrid';
 
 type Props = {
   selectedPumpNumber: string;
@@ -35,35 +29,7 @@ export function PumpPickerSheet({ selectedPumpNumber, onSelect, onClose }: Props
       }
     >
       <ScrollContent>
-        <View className="-m-1 flex-row flex-wrap">
-          {PRESET_PUMP_NUMBERS.map((pumpNumber) => {
-            const isSelected = pumpNumber === selectedPumpNumber;
-            return (
-              <Pressable
-                key={pumpNumber}
-                role="radio"
-                aria-checked={isSelected}
-                className="w-1/5 p-1 active:opacity-70"
-                onPress={() => onSelect(pumpNumber)}
-              >
-                <View
-                  className={clsx(
-                    'min-h-touch items-center justify-center rounded-xl border',
-                    isSelected ? 'border-accent bg-accent' : 'border-border bg-input',
-                  )}
-                >
-                  <AppText
-                    variant="title"
-                    color={isSelected ? 'onAccent' : 'text'}
-                    maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-                  >
-                    {pumpNumber}
-                  </AppText>
-                </View>
-              </Pressable>
-            );
-          })}
-        </View>
+        <PumpGrid selectedPumpNumber={selectedPumpNumber} onSelect={onSelect} />
       </ScrollContent>
     </BottomSheet>
   );

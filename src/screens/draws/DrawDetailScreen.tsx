@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { CalculationCard } from '@/components/CalculationCard';
+import { EmptyState } from '@/components/EmptyState';
 import { FieldGroup } from '@/components/FieldGroup';
 import { FlowChangeSummary } from '@/components/FlowChangeSummary';
 import { FlowRatePanel } from '@/components/FlowRatePanel';
@@ -26,8 +27,15 @@ export function DrawDetailScreen({ navigation, route }: ScreenProps<'DrawDetail'
   const { draws, getSiteName } = useDrawLog();
   const [isDeletePending, setIsDeletePending] = useState(false);
   const draw = draws.find(({ id }) => id === drawId);
-  // The draw is missing only between its deletion and the close of this screen.
-  if (!draw) return null;
+
+  // A deleted draw's row can be pressed until the log has reloaded.
+  if (!draw) {
+    return (
+      <ScreenLayout header={<HeaderBar title="Draw Detail" onBack={() => navigation.goBack()} />}>
+        <EmptyState icon={Trash} title="This draw was deleted" />
+      </ScreenLayout>
+    );
+  }
 
   const change = findFlowChange(draw, draws);
   return (

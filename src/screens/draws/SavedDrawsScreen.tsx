@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -30,7 +30,8 @@ function ExportCsvButton({ draws }: { draws: Draw[] }) {
 export function SavedDrawsScreen({ navigation }: ScreenProps<'SavedDraws'>) {
   const { draws, getSiteName } = useDrawLog();
   const [query, setQuery] = useState('');
-  const listedDraws = filterBySiteName(draws, query, (draw) => getSiteName(draw.siteId));
+  const listedQuery = useDeferredValue(query);
+  const listedDraws = filterBySiteName(draws, listedQuery, (draw) => getSiteName(draw.siteId));
 
   const header = (
     <HeaderBar title="Saved Draws" onBack={() => navigation.goBack()}>
@@ -59,7 +60,7 @@ export function SavedDrawsScreen({ navigation }: ScreenProps<'SavedDraws'>) {
       <DrawList
         draws={listedDraws}
         countLabel={
-          query.trim() === ''
+          listedQuery.trim() === ''
             ? `${draws.length} of ${MAX_DRAW_COUNT} draws`
             : `${formatCount(listedDraws.length, 'draw')} found`
         }

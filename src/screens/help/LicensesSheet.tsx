@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { BottomSheet } from '@/components/BottomSheet';
+import { FullHeightSheetContent } from '@/components/FullHeightSheetContent';
 
 import { LicenseList } from './LicenseList';
 import type { LicenseNotice } from './licenses';
@@ -14,7 +15,6 @@ type Props = { onClose: () => void };
 
 export function LicensesSheet({ onClose }: Props) {
   const [selectedNotice, setSelectedNotice] = useState<LicenseNotice | null>(null);
-  const { height } = useWindowDimensions();
 
   function showNotice(notice: LicenseNotice | null) {
     setSelectedNotice(notice);
@@ -31,8 +31,7 @@ export function LicensesSheet({ onClose }: Props) {
       }
       onClose={onClose}
     >
-      {/* Shrinks to the available height, so the sheet does not grow as rows mount. */}
-      <View className="mt-2 shrink" style={{ height }}>
+      <FullHeightSheetContent>
         {/* The list stays mounted under the text, which keeps its scroll offset. */}
         <View aria-hidden={selectedNotice !== null} collapsable={false} className="flex-1">
           <LicenseList onSelect={showNotice} />
@@ -42,7 +41,7 @@ export function LicensesSheet({ onClose }: Props) {
             <LicenseText notice={selectedNotice} />
           </View>
         )}
-      </View>
+      </FullHeightSheetContent>
     </BottomSheet>
   );
 }

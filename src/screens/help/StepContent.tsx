@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { DeferredContent } from '@/components/DeferredContent';
 import { MAX_DISPLAY_FONT_SCALE } from '@/theme';
 
 import type { GuideStep } from './guideSteps';
@@ -21,7 +22,7 @@ export function StepContent({ step }: Props) {
           <AppText className="flex-1 self-center">{instruction}</AppText>
         </View>
       ))}
-      {step.details}
+      <DeferredContent>{step.details}</DeferredContent>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { DeferredContent } from '@/components/DeferredContent';
@@ -18,18 +19,21 @@ import { StopControls } from './StopControls';
 export function MeterScreen({ navigation }: ScreenProps<'Meter'>) {
   const { timer, prompt } = useTimer();
   // After a reboot, the stored start time gives no elapsed time to show.
-  const isTiming = isStarted(timer) && prompt?.kind !== 'reboot';
+  const startedTimer = isStarted(timer) && prompt?.kind !== 'reboot' ? timer : null;
+  // Lags behind Save and Discard by one render, so that the screen above closes first.
+  const deferredTimer = useDeferredValue(startedTimer);
+  const displayedTimer = startedTimer ?? deferredTimer;
 
   return (
     <ScreenLayout
       header={<MeterHeader navigation={navigation} />}
-      footer={!isTiming && <StartControls />}
+      footer={!displayedTimer && <StartControls />}
     >
       <View className="shrink">
         <ScrollContent>
-          <MeterInstruments timer={isTiming ? timer : IDLE_TIMER} />
-          {isTiming ? (
-            <CurrentDrawSummary timer={timer} />
+          <MeterInstruments timer={displayedTimer ?? IDLE_TIMER} />
+          {displayedTimer ? (
+            <CurrentDrawSummary timer={displayedTimer} />
           ) : (
             // After Save, this mounts during the transition back to the Meter.
             <DeferredContent>
@@ -38,7 +42,7 @@ export function MeterScreen({ navigation }: ScreenProps<'Meter'>) {
           )}
         </ScrollContent>
       </View>
-      {isTiming && <StopControls />}
+      {displayedTimer && <StopControls />}
       <MeterSheets />
     </ScreenLayout>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
@@ -22,7 +22,7 @@ export function VisitSelector({ visits, selectedVisit, onSelect }: Props) {
 
   function selectVisit({ dayStartMs }: DrawDay) {
     setIsOpen(false);
-    onSelect(dayStartMs);
+    startTransition(() => onSelect(dayStartMs));
   }
 
   return (

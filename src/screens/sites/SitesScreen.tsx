@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -23,6 +23,7 @@ import { SiteRow } from './SiteRow';
 export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
   const { sites, draws, addSite } = useDrawLog();
   const [query, setQuery] = useState('');
+  const listedQuery = useDeferredValue(query);
   const [isAddingSite, setIsAddingSite] = useState(false);
   const [selectedSite, setSelectedSite] = useState<Site | null>(null);
   const hasUnassignedDraws = draws.some((draw) => draw.siteId === null);
@@ -60,7 +61,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
       )}
       <FlatList
         {...LIST_PROPS}
-        data={filterBySiteName(rows, query, (site) => site.name)}
+        data={filterBySiteName(rows, listedQuery, (site) => site.name)}
         keyExtractor={(site) => String(site.id)}
         contentContainerClassName="grow gap-2 px-4 py-3"
         renderItem={({ item: site }) => (
