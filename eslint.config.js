@@ -53,6 +53,8 @@ module.exports = defineConfig([
         },
       ],
       'no-nested-ternary': 'error',
+      // Reports syntax for which React Compiler would silently skip a component.
+      'react-hooks/todo': 'error',
     },
   },
   {

@@ -68,6 +68,14 @@ for (const pickerName of ['site', 'pump', 'grade']) {
   });
 }
 
+test('searchable site picker', async ({ page }) => {
+  await openPreview(page, 'many-sites');
+  await getButton(page, 'Site, Maple St').click();
+  await getTextField(page, 'Search sites').fill('store 12');
+  await expect(page.getByText('Store 120')).toBeVisible();
+  await captureScreenshots(page, 'picker-site-search');
+});
+
 test('grade name error', async ({ page }) => {
   await openPreview(page);
   await getButton(page, 'Grade, Regular').click();

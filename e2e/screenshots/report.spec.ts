@@ -70,6 +70,7 @@ test('site report: possibly incomplete visit', async ({ page }) => {
   await getButton(page, 'Got it').click();
   await selectSite(page, /^Interstate.* 100 draws/);
   await expect(page.getByText('This visit may be incomplete')).toBeVisible();
+  await expect(page.getByText('Draw saved')).toBeHidden();
   await captureScreenshots(page, 'report-incomplete');
 });
 
@@ -86,5 +87,6 @@ test('site report: station without Midgrade', async ({ page }) => {
   }
   await selectSite(page, /^Airport Fleet Yard, 4 draws/);
   await expect(page.getByText('No Midgrade draws here.')).toBeVisible();
+  await expect(page.getByText('Draw saved')).toBeHidden();
   await captureScreenshots(page, 'report-two-grades');
 });

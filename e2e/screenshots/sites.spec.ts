@@ -38,3 +38,11 @@ test('options and deletion', async ({ page }) => {
   await expect(page.getByText('Choose where to move its 13 draws.')).toBeVisible();
   await captureScreenshots(page, 'sites-delete');
 });
+
+test('deletion with a searchable list', async ({ page }) => {
+  await openSites(page, 'many-sites');
+  await getButton(page, 'Options for Maple St').click();
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('Choose where to move its 100 draws.')).toBeVisible();
+  await captureScreenshots(page, 'sites-delete-searchable');
+});

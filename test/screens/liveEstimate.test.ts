@@ -34,6 +34,20 @@ describe('live estimate', () => {
     expect(screen.getByLabelText('Live estimate 8.00 GPM')).toBeVisible();
   });
 
+  test("does not start from the previous draw's value", async () => {
+    const services = await renderLiveEstimate();
+    setDisplayText(services, null);
+    await pressButton('Stop');
+    await submitTypedTotal('Stop total', '104.5');
+    await pressButton('Save');
+    await pressButton('Capture start total');
+    await submitTypedTotal('Start total', '0');
+
+    await pressButton('Start');
+
+    expect(screen.getByLabelText('Live estimate — GPM')).toBeVisible();
+  });
+
   test.each([null, '184.500', '14.500'])('ignores a frame that reads %s', async (text) => {
     const services = await renderLiveEstimate();
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createMemoryDrawStore } from '../fakes/memoryDrawStore';
 import {
   enterText,
   getButton,
@@ -61,6 +62,17 @@ test('the site picker creates and selects a site', async () => {
   await pressButton('Save site');
 
   expect(getButton('Site, Harbor Rd')).toBeVisible();
+});
+
+test('a new site is shown by name before the site list reloads', async () => {
+  await renderApp({ drawStore: { ...createMemoryDrawStore(), listSites: () => [] } });
+  await pressButton('Site, Unassigned');
+  await pressButton('Add site');
+  await enterText('Site name', 'Maple St');
+
+  await pressButton('Save site');
+
+  expect(getButton('Site, Maple St')).toBeVisible();
 });
 
 test('the site picker searches a long list', async () => {

@@ -34,6 +34,15 @@ test('the display follows the monotonic clock while running', async () => {
   expect(screen.getByLabelText('Elapsed 01:21.4')).toBeVisible();
 });
 
+test('the display starts at zero after the Meter has been idle', async () => {
+  const { clock } = await renderApp();
+  clock.advanceTime(60_000);
+
+  fireEvent.press(getButton('Start'), { nativeEvent: {} });
+
+  expect(screen.getByLabelText('Elapsed 00:00.0')).toBeVisible();
+});
+
 test('a tick re-renders only the elapsed time', async () => {
   const { clock } = await renderApp();
   await pressButton('Start');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   enterText,
@@ -8,7 +8,7 @@ import {
   queryButton,
 } from '../support/actions';
 import { buildDraw, buildDraws, buildSite } from '../support/builders';
-import { renderApp, runTimers } from '../support/renderApp';
+import { renderApp, runTimers, setAppState } from '../support/renderApp';
 import { swipeRowLeft } from '../support/swipeRowLeft';
 
 const ROW_NAME = /8\.00 GPM/;
@@ -35,6 +35,16 @@ test('groups the draws by day, newest first', async () => {
   const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
 
   expect(headings).toEqual(['Saved Draws', 'Today', 'Wed, Jan 6']);
+});
+
+test('a return to the app on the next day dates the draws of "Today"', async () => {
+  const { clock } = await renderSavedDraws({ draws: [buildDraw()] });
+
+  await setAppState('background');
+  clock.advanceTime(24 * 3_600_000);
+  await setAppState('active');
+
+  expect(screen.getByRole('heading', { name: 'Fri, Jan 8' })).toBeVisible();
 });
 
 test('counts the draws against the limit', async () => {
@@ -98,4 +108,27 @@ test('a failed deletion says so and leaves the row', async () => {
 
   expect(screen.getByText("Couldn't delete draw")).toBeVisible();
   expect(getButton(ROW_NAME)).toBeVisible();
+});
+
+test('deleting a draw does not re-render another row', async () => {
+  await renderSavedDraws({ draws: [buildDraw(), buildDraw({ gpm: 7 })] });
+  const initialProps = getButton(/7\.00 GPM/).props;
+  invokeDeleteAction();
+
+  await pressButton('Delete draw');
+
+  expect(getButton(/7\.00 GPM/).props).toBe(initialProps);
+});
+
+test('a row pressed between its deletion and the reload says that the draw was deleted', async () => {
+  await renderSavedDraws({ draws: [buildDraw()] });
+  const row = getButton(ROW_NAME);
+  invokeDeleteAction();
+
+  await act(async () => {
+    fireEvent.press(getButton('Delete draw'));
+    fireEvent.press(row);
+  });
+
+  expect(screen.getByText('This draw was deleted')).toBeVisible();
 });

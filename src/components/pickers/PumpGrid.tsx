@@ -13,7 +13,7 @@ type Props = { selectedPumpNumber: string; onSelect: (pumpNumber: string) => voi
 /** Reserves the height of its five rows, which mount while the sheet slides in. */
 export function PumpGrid({ selectedPumpNumber, onSelect }: Props) {
   return (
-    <View className="-m-1 min-h-[280px] flex-row flex-wrap">
+    <View className="min-h-[272px] flex-row flex-wrap gap-2">
       <DeferredContent>
         {PRESET_PUMP_NUMBERS.map((pumpNumber) => {
           const isSelected = pumpNumber === selectedPumpNumber;
@@ -22,23 +22,19 @@ export function PumpGrid({ selectedPumpNumber, onSelect }: Props) {
               key={pumpNumber}
               role="radio"
               aria-checked={isSelected}
-              className="w-1/5 p-1 active:opacity-70"
+              className={clsx(
+                'min-h-touch grow basis-[17%] items-center justify-center rounded-xl border active:opacity-70',
+                isSelected ? 'border-accent bg-accent' : 'border-border bg-input',
+              )}
               onPress={() => onSelect(pumpNumber)}
             >
-              <View
-                className={clsx(
-                  'min-h-touch items-center justify-center rounded-xl border',
-                  isSelected ? 'border-accent bg-accent' : 'border-border bg-input',
-                )}
+              <AppText
+                variant="title"
+                color={isSelected ? 'onAccent' : 'text'}
+                maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
               >
-                <AppText
-                  variant="title"
-                  color={isSelected ? 'onAccent' : 'text'}
-                  maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
-                >
-                  {pumpNumber}
-                </AppText>
-              </View>
+                {pumpNumber}
+              </AppText>
             </Pressable>
           );
         })}

@@ -2,27 +2,30 @@ import { AppText } from '@/components/AppText';
 import { PumpResetChip } from '@/components/PumpResetChip';
 import { useSettings } from '@/contexts/SettingsContext';
 import { useTimer } from '@/contexts/TimerContext';
-import { getTimingStartGal } from '@/domain/timer';
+import { getTimingStartGal, type RunningTimer } from '@/domain/timer';
 import { formatGallons } from '@/utils/formatNumbers';
 
 import { StartTotalRow } from './StartTotalRow';
 import { TimerButton } from './TimerButton';
 
+function StartHint({ startTotal, offsetGal }: Pick<RunningTimer, 'startTotal' | 'offsetGal'>) {
+  if (offsetGal === 0) return 'Tap Start as the nozzle opens';
+  return (
+    <>
+      Tap Start as the pump passes{' '}
+      <AppText variant="captionStrong">
+        {formatGallons(getTimingStartGal({ startTotal, offsetGal }))}
+      </AppText>{' '}
+      gal
+    </>
+  );
+}
+
 export function StartControls() {
   const { offsetGal, mode } = useSettings().settings;
   const { timer, captureStartTotal, confirmTotal, startDraw } = useTimer();
   const startTotal = timer.status === 'capturingStart' ? timer.startTotal : null;
-
-  if (mode === 'camera' && startTotal === null) {
-    return (
-      <>
-        <AppText variant="caption" color="muted" className="text-center">
-          Lift the nozzle and let the pump reset first
-        </AppText>
-        <TimerButton label="Capture start total" onPress={captureStartTotal} />
-      </>
-    );
-  }
+  const needsStartTotal = mode === 'camera' && startTotal === null;
 
   return (
     <>
@@ -33,19 +36,17 @@ export function StartControls() {
         </>
       )}
       <AppText variant="caption" color="muted" className="text-center">
-        {offsetGal === 0 ? (
-          'Tap Start as the nozzle opens'
+        {needsStartTotal ? (
+          'Lift the nozzle and let the pump reset first'
         ) : (
-          <>
-            Tap Start as the pump passes{' '}
-            <AppText variant="captionStrong">
-              {formatGallons(getTimingStartGal({ startTotal, offsetGal }))}
-            </AppText>{' '}
-            gal
-          </>
+          <StartHint startTotal={startTotal} offsetGal={offsetGal} />
         )}
       </AppText>
-      <TimerButton label="Start" onPress={startDraw} />
+      {needsStartTotal ? (
+        <TimerButton label="Capture start total" onPress={captureStartTotal} />
+      ) : (
+        <TimerButton label="Start" onPress={startDraw} />
+      )}
     </>
   );
 }
