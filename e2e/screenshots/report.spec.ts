@@ -85,7 +85,9 @@ test('site report: station without Midgrade', async ({ page }) => {
     await saveManualDraw(page, measurement);
     await getButton(page, `Next: Pump ${pumpNumber + 1}`).click();
   }
-  await selectSite(page, /^Airport Fleet Yard, 4 draws/);
+  await page.clock.fastForward('24:00:00');
+  await saveManualDraw(page, measurement);
+  await selectSite(page, /^Airport Fleet Yard, 5 draws/);
   await expect(page.getByText('No Midgrade draws here.')).toBeVisible();
   await expect(page.getByText('Draw saved')).toBeHidden();
   await captureScreenshots(page, 'report-two-grades');

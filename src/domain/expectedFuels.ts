@@ -6,24 +6,21 @@ export function listTestedGasolineFuels(draws: Draw[]): Fuel[] {
   return GASOLINE_FUELS.filter(({ grade }) => draws.some((draw) => draw.grade === grade));
 }
 
-function hasMultipleGrades(draws: Draw[]): boolean {
-  return listTestedGasolineFuels(draws).length > 1;
-}
+/** One pump with Regular and Premium may be a repair. Two suggest a test of every grade. */
+const MIN_SURVEYED_PUMP_COUNT = 2;
 
 /**
- * Returns the gasoline grades that a site is assumed to sell: all three, until its draws show that
- * the technician skips one. A single earlier visit to one grade, such as a repair, does not.
+ * Returns the gasoline grades that a site is assumed to sell. Midgrade is omitted only on the
+ * evidence of `otherVisits`, because the visit in progress may not have reached it yet.
  */
 export function listExpectedGasolineFuels(visitDraws: Draw[], otherVisits: Draw[][]): Fuel[] {
-  const siteDraws = [...visitDraws, ...otherVisits.flat()];
-  const gasolineVisits = otherVisits.filter((draws) => listTestedGasolineFuels(draws).length > 0);
-  const multiGradePumpNumbers = listPumpNumbers(visitDraws).filter((pumpNumber) =>
-    hasMultipleGrades(visitDraws.filter((draw) => draw.pumpNumber === pumpNumber)),
+  const otherDraws = otherVisits.flat();
+  const surveyedPumpNumbers = listPumpNumbers(otherDraws).filter((pumpNumber) =>
+    ['Regular', 'Premium'].every((grade) =>
+      otherDraws.some((draw) => draw.pumpNumber === pumpNumber && draw.grade === grade),
+    ),
   );
-
-  const areGradesKnown =
-    hasMultipleGrades(gasolineVisits.flat()) ||
-    gasolineVisits.length > 1 ||
-    multiGradePumpNumbers.length > 1;
-  return areGradesKnown ? listTestedGasolineFuels(siteDraws) : GASOLINE_FUELS;
+  return surveyedPumpNumbers.length >= MIN_SURVEYED_PUMP_COUNT
+    ? listTestedGasolineFuels([...visitDraws, ...otherDraws])
+    : GASOLINE_FUELS;
 }

@@ -1,13 +1,6 @@
 import type { Draw } from './draw';
 import { listExpectedGasolineFuels, listTestedGasolineFuels } from './expectedFuels';
-import {
-  GASOLINE_GRADES,
-  isGasoline,
-  isSameFuel,
-  listDistinctFuels,
-  type Fuel,
-  type Grade,
-} from './grade';
+import { GASOLINE_GRADES, isGasoline, isSameFuel, listDistinctFuels, type Fuel } from './grade';
 import { listPumpNumbers } from './pump';
 import { splitIntoChunks } from './splitIntoChunks';
 
@@ -66,8 +59,7 @@ export function countUntestedCells(grids: ResultGrid[]): number {
   return cells.filter((cell) => cell.isAvailable && cell.draw === null).length;
 }
 
-/** Returns the grades that the gasoline grid lacks, or none when there is no gasoline grid. */
-export function listOmittedGasolineGrades(grids: ResultGrid[]): Grade[] {
+export function isMidgradeOmitted(grids: ResultGrid[]): boolean {
   const grades = grids.flatMap((grid) => grid.fuels).map((fuel) => fuel.grade);
-  return grades.some(isGasoline) ? GASOLINE_GRADES.filter((grade) => !grades.includes(grade)) : [];
+  return grades.some(isGasoline) && !grades.includes('Midgrade');
 }

@@ -12,7 +12,7 @@ type NextDrawSuggestions = { nextGrade: DrawTags | null; nextPump: DrawTags | nu
 export function suggestNextDraws(
   todayDraws: Draw[],
   selectedTags: DrawTags,
-  otherVisits: Draw[][] = [],
+  otherVisits: Draw[][],
 ): NextDrawSuggestions {
   const [latestDraw] = todayDraws;
   if (!latestDraw || !hasSameTags(latestDraw, selectedTags)) {

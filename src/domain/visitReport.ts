@@ -47,7 +47,7 @@ function isAtEvictionBoundary(draws: Draw[], allDraws: Draw[]): boolean {
 export function buildVisitReport(
   draws: Draw[],
   allDraws: Draw[],
-  hasEverEvictedDraw = false,
+  hasEverEvictedDraw: boolean,
 ): VisitReport {
   const latestDraws = draws.filter(
     (draw) => draws.find((candidate) => hasSameTags(candidate, draw)) === draw,

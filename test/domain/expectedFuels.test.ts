@@ -13,24 +13,20 @@ function listExpectedGrades(visitTexts) {
   return listExpectedGasolineFuels(visitDraws, otherVisits).map(({ grade }) => grade);
 }
 
+const TWO_GRADE_VISIT = '1 Regular, 1 Premium, 2 Regular, 2 Premium';
+
 test.each([
-  ['one pump skipped Midgrade', ['1 Regular, 1 Premium, 2 Regular']],
-  ['a first visit has covered only Regular', ['1 Regular, 2 Regular, 3 Regular']],
-  ['the only earlier visit covered one grade', ['1 Premium', '3 Regular, 4 Regular']],
+  ['a first visit has not reached Premium', ['1 Regular, 2 Regular, 1 Midgrade, 2 Midgrade']],
+  ['a first visit has not reached Midgrade', [TWO_GRADE_VISIT]],
+  ['earlier visits were repairs of one hose', ['1 Regular', '3 Regular', '5 Premium']],
+  ['an earlier visit covered one pump', ['1 Regular', '1 Regular, 1 Premium']],
   ['earlier visits covered only Diesel', ['1 Regular', '9 Diesel', '9 Diesel']],
-  ['an earlier visit had Midgrade', ['1 Regular', '1 Regular, 1 Premium', '2 Midgrade']],
-  ['Midgrade is first tested today', ['1 Midgrade', '1 Regular, 1 Premium']],
+  ['an earlier visit had Midgrade', ['1 Regular', TWO_GRADE_VISIT, '2 Midgrade']],
+  ['Midgrade is first tested today', ['1 Midgrade', TWO_GRADE_VISIT]],
 ])('expects all three grades when %s', (_, visitTexts) => {
   expect(listExpectedGrades(visitTexts)).toEqual(['Regular', 'Midgrade', 'Premium']);
 });
 
-test.each([
-  ['an earlier visit skipped it', ['1 Regular', '1 Regular, 1 Premium']],
-  ['two pumps skipped it', ['1 Regular, 1 Premium, 2 Regular, 2 Premium']],
-])('omits Midgrade when %s', (_, visitTexts) => {
-  expect(listExpectedGrades(visitTexts)).toEqual(['Regular', 'Premium']);
-});
-
-test('expects one grade when two earlier visits covered no other', () => {
-  expect(listExpectedGrades(['1 Premium', '1 Premium', '1 Premium'])).toEqual(['Premium']);
+test('omits Midgrade when an earlier visit skipped it at two pumps', () => {
+  expect(listExpectedGrades(['1 Regular', TWO_GRADE_VISIT])).toEqual(['Regular', 'Premium']);
 });

@@ -1,9 +1,5 @@
 import { getFuelName } from '@/domain/grade';
-import {
-  buildNarrowGrids,
-  countUntestedCells,
-  listOmittedGasolineGrades,
-} from '@/domain/resultGrid';
+import { buildNarrowGrids, countUntestedCells, isMidgradeOmitted } from '@/domain/resultGrid';
 
 import { buildDraw } from '../support/builders';
 
@@ -72,10 +68,9 @@ test('a fuel other than gasoline is left to test only at a pump known to have it
 });
 
 test.each([
-  ['Regular', ['Midgrade', 'Premium']],
-  ['Diesel', []],
-])('grids of only %s omit the gasoline grades %j', (grade, expectedGrades) => {
-  const grids = buildNarrowGrids([buildDraw({ grade })]);
-
-  expect(listOmittedGasolineGrades(grids)).toEqual(expectedGrades);
+  ['Regular', true],
+  ['Midgrade', false],
+  ['Diesel', false],
+])('for grids of only %s, isMidgradeOmitted is %s', (grade, isOmitted) => {
+  expect(isMidgradeOmitted(buildNarrowGrids([buildDraw({ grade })]))).toBe(isOmitted);
 });

@@ -6,7 +6,7 @@ import { buildDraw } from '../support/builders';
 /** `drawOptions` is ordered oldest first. The last draw's tags are the selected ones. */
 function suggestAfterDraws(...drawOptions) {
   const draws = drawOptions.map((options) => buildDraw(options)).reverse();
-  return suggestNextDraws(draws, getTags(draws[0]));
+  return suggestNextDraws(draws, getTags(draws[0]), []);
 }
 
 test('the next grade skips one already tested at the pump', () => {
@@ -17,7 +17,12 @@ test('the next grade skips one already tested at the pump', () => {
 
 test('Premium follows Regular at a site whose earlier visit had no Midgrade', () => {
   const draw = buildDraw();
-  const otherVisits = [[buildDraw(), buildDraw({ grade: 'Premium' })]];
+  const otherVisits = [
+    ['1', '2'].flatMap((pumpNumber) => [
+      buildDraw({ pumpNumber }),
+      buildDraw({ pumpNumber, grade: 'Premium' }),
+    ]),
+  ];
   expect(suggestNextDraws([draw], getTags(draw), otherVisits).nextGrade.grade).toBe('Premium');
 });
 
@@ -48,7 +53,7 @@ test('the next pump returns to the first grade tested at this pump', () => {
 
 test('suggests nothing once the selection differs from the latest draw', () => {
   const draw = buildDraw();
-  expect(suggestNextDraws([draw], { ...getTags(draw), pumpNumber: '7' })).toEqual({
+  expect(suggestNextDraws([draw], { ...getTags(draw), pumpNumber: '7' }, [])).toEqual({
     nextGrade: null,
     nextPump: null,
   });

@@ -8,7 +8,7 @@ const premiumDraw = buildDraw({ siteId: 'maple', grade: 'Premium', gpm: 11, mode
 const dieselDraw = buildDraw({ siteId: 'maple', grade: 'Diesel', gpm: 30, offsetGal: 0 });
 const earlierVisitDraw = buildDraw({ siteId: 'maple', gpm: 5.48, minutesAgo: 48 * 60 });
 const draws = [retestDraw, premiumDraw, dieselDraw, slowDraw];
-const report = buildVisitReport(draws, [...draws, earlierVisitDraw]);
+const report = buildVisitReport(draws, [...draws, earlierVisitDraw], false);
 
 test('a retest replaces the earlier result in the status counts', () => {
   expect(report.statusCounts).toEqual([

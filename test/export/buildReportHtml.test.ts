@@ -5,7 +5,7 @@ import { START_WALL_TIME_MS } from '../fakes/fakeClock';
 import { buildDraw, buildDraws } from '../support/builders';
 
 function buildMarkup(draws, siteName = 'Maple St') {
-  return buildReportHtml(buildVisitReport(draws, draws), siteName, START_WALL_TIME_MS);
+  return buildReportHtml(buildVisitReport(draws, draws, false), siteName, START_WALL_TIME_MS);
 }
 
 function buildText(draws) {
@@ -72,7 +72,7 @@ test('every block after the summary and the first grid names the site and date',
 });
 
 test('warns in the summary and beside the fuel dispensed that a visit may be incomplete', () => {
-  const report = { ...buildVisitReport(visitDraws, visitDraws), isPossiblyIncomplete: true };
+  const report = { ...buildVisitReport(visitDraws, visitDraws, false), isPossiblyIncomplete: true };
 
   expect(buildReportHtml(report, 'Maple St', START_WALL_TIME_MS)).toMatch(
     /Summary.*This visit may be incomplete.*Results.*Fuel dispensed.*More fuel may have been dispensed.*Every draw/s,

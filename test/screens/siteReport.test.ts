@@ -141,9 +141,11 @@ test('a site without draws leads to the Meter with that site selected', async ()
 });
 
 test('a station without Midgrade has nothing left to test after its two grades', async () => {
-  await openSiteReport(
-    [1, DAY_MINUTES].flatMap((minutesAgo) => [{ minutesAgo }, { minutesAgo, grade: 'Premium' }]),
-  );
+  const visit = ['1', '2'].flatMap((pumpNumber) => [
+    { pumpNumber },
+    { pumpNumber, grade: 'Premium' },
+  ]);
+  await openSiteReport([...visit, ...visit.map((draw) => ({ ...draw, minutesAgo: DAY_MINUTES }))]);
 
   expect(screen.getByText('No Midgrade draws here. Save one to add its column.')).toBeVisible();
   expect(screen.queryByText(/left to test/)).toBeNull();

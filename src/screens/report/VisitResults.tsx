@@ -4,11 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
 import { useDrawLog } from '@/contexts/DrawLogContext';
-import {
-  buildNarrowGrids,
-  countUntestedCells,
-  listOmittedGasolineGrades,
-} from '@/domain/resultGrid';
+import { buildNarrowGrids, countUntestedCells, isMidgradeOmitted } from '@/domain/resultGrid';
 import { buildVisitReport } from '@/domain/visitReport';
 import { useHasEverEvictedDraw } from '@/hooks/useHasEverEvictedDraw';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
@@ -32,7 +28,6 @@ export function VisitResults({ visit, siteId, visitSelector, onOpenDraw, onTest 
   const report = buildVisitReport(visit.draws, allDraws, hasEverEvictedDraw);
   const otherVisits = listOtherVisits(allDraws, siteId, visit.dayStartMs);
   const grids = buildNarrowGrids(report.latestDraws, isToday ? otherVisits : undefined);
-  const omittedGrades = isToday ? listOmittedGasolineGrades(grids) : [];
 
   return (
     <ReportList
@@ -45,9 +40,9 @@ export function VisitResults({ visit, siteId, visitSelector, onOpenDraw, onTest 
             <Notice variant="warning" {...INCOMPLETE_VISIT_WARNING} />
           )}
           <StatusCounts report={report} remainingCount={isToday ? countUntestedCells(grids) : 0} />
-          {omittedGrades.length > 0 && (
+          {isToday && isMidgradeOmitted(grids) && (
             <AppText variant="caption" color="muted">
-              No {omittedGrades.join(' or ')} draws here. Save one to add its column.
+              No Midgrade draws here. Save one to add its column.
             </AppText>
           )}
           {siteId === null && (
