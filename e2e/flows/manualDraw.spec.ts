@@ -75,3 +75,13 @@ test('a double click on Save does not press Start', async ({ page }) => {
 
   await expect(getButton(page, /8\.00 GPM/)).toHaveCount(1);
 });
+
+test('Start scrolls the timer into view when the running Meter overflows', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 380 });
+  await openPreview(page, 'sample');
+  await getButton(page, 'See all').scrollIntoViewIfNeeded();
+
+  await getButton(page, 'Start').click();
+
+  await expect(page.getByText('Timing', { exact: true })).toBeInViewport({ ratio: 1 });
+});

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   enterText,
@@ -127,4 +127,17 @@ test('a failed deletion says so and leaves the site', async () => {
 
   expect(screen.getByText("Couldn't delete site")).toBeVisible();
   expect(getButton('Maple St, No draws yet')).toBeVisible();
+});
+
+test('a row pressed between its deletion and the reload says that the site was deleted', async () => {
+  await renderSites({ sites: [maple] });
+  const row = getButton('Maple St, No draws yet');
+  await chooseMapleAction('Delete');
+
+  await act(async () => {
+    fireEvent.press(getButton('Delete site'));
+    fireEvent.press(row);
+  });
+
+  expect(screen.getByText('This site was deleted')).toBeVisible();
 });

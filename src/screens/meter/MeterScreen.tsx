@@ -1,5 +1,5 @@
-import { useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { View, type ScrollView } from 'react-native';
 
 import { DeferredContent } from '@/components/DeferredContent';
 import { ScreenLayout } from '@/components/ScreenLayout';
@@ -19,21 +19,23 @@ import { StopControls } from './StopControls';
 export function MeterScreen({ navigation }: ScreenProps<'Meter'>) {
   const { timer, prompt } = useTimer();
   // After a reboot, the stored start time gives no elapsed time to show.
-  const startedTimer = isStarted(timer) && prompt?.kind !== 'reboot' ? timer : null;
-  // Lags behind Save and Discard by one render, so that the screen above closes first.
-  const deferredTimer = useDeferredValue(startedTimer);
-  const displayedTimer = startedTimer ?? deferredTimer;
+  const isTiming = isStarted(timer) && prompt?.kind !== 'reboot';
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (isTiming) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isTiming]);
 
   return (
     <ScreenLayout
       header={<MeterHeader navigation={navigation} />}
-      footer={!displayedTimer && <StartControls />}
+      footer={!isTiming && <StartControls />}
     >
       <View className="shrink">
-        <ScrollContent>
-          <MeterInstruments timer={displayedTimer ?? IDLE_TIMER} />
-          {displayedTimer ? (
-            <CurrentDrawSummary timer={displayedTimer} />
+        <ScrollContent ref={scrollViewRef}>
+          <MeterInstruments timer={isTiming ? timer : IDLE_TIMER} />
+          {isTiming ? (
+            <CurrentDrawSummary timer={timer} />
           ) : (
             // After Save, this mounts during the transition back to the Meter.
             <DeferredContent>
@@ -42,7 +44,7 @@ export function MeterScreen({ navigation }: ScreenProps<'Meter'>) {
           )}
         </ScrollContent>
       </View>
-      {displayedTimer && <StopControls />}
+      {isTiming && <StopControls />}
       <MeterSheets />
     </ScreenLayout>
   );

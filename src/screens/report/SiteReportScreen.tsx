@@ -1,4 +1,5 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -21,7 +22,7 @@ import { VisitSelector } from './VisitSelector';
 
 export function SiteReportScreen({ navigation, route }: ScreenProps<'SiteReport'>) {
   const { siteId } = route.params;
-  const { draws, getSiteName } = useDrawLog();
+  const { draws, sites, getSiteName } = useDrawLog();
   const { selectTags } = useSettings();
   const { timer } = useTimer();
   const [selectedDayStartMs, setSelectedDayStartMs] = useState<number>();
@@ -37,6 +38,15 @@ export function SiteReportScreen({ navigation, route }: ScreenProps<'SiteReport'
     }
     selectTags(tags);
     navigation.popToTop();
+  }
+
+  // A deleted site's row can be pressed until the log has reloaded.
+  if (siteId !== null && !sites.some(({ id }) => id === siteId)) {
+    return (
+      <ScreenLayout header={<HeaderBar title="Site Report" onBack={() => navigation.goBack()} />}>
+        <EmptyState icon={Trash} title="This site was deleted" />
+      </ScreenLayout>
+    );
   }
 
   const header = <HeaderBar title={siteName} onBack={() => navigation.goBack()} />;
