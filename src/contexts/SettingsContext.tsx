@@ -24,15 +24,19 @@ export function SettingsProvider({ children }: PropsWithChildren) {
   // Lets a second update in the same event build on the first.
   const latestSettingsRef = useRef(settings);
 
-  function updateSettings(changes: Partial<Settings>) {
-    const nextSettings = { ...latestSettingsRef.current, ...changes };
-    latestSettingsRef.current = nextSettings;
-    setSettings(nextSettings);
+  function storeLatestSettings() {
     try {
-      drawStore.saveSettings(nextSettings);
+      drawStore.saveSettings(latestSettingsRef.current);
     } catch {
       showToast('error', "Couldn't save your settings", 'They last until you close DrawRate.');
     }
+  }
+
+  function updateSettings(changes: Partial<Settings>) {
+    latestSettingsRef.current = { ...latestSettingsRef.current, ...changes };
+    setSettings(latestSettingsRef.current);
+    // The write blocks the JS thread, so it runs after the tap's render.
+    setTimeout(storeLatestSettings, 0);
   }
 
   const value: SettingsContextValue = {

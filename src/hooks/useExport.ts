@@ -32,6 +32,8 @@ export function useExport(): Exporter {
     if (isExportingRef.current) return;
     isExportingRef.current = true;
     setIsExporting(true);
+    // Building the file blocks the JS thread, so the busy state renders first.
+    await new Promise((resolve) => setTimeout(resolve, 0));
     try {
       await shareFile();
     } catch {
@@ -54,11 +56,11 @@ export function useExport(): Exporter {
     },
 
     exportPdf(visitDraws, siteName, dayMs) {
-      const report = buildVisitReport(visitDraws, allDraws, hasEverEvictedDraw);
       const fileName = buildFileName(siteName, dayMs, 'pdf');
-      void runExport('PDF', () =>
-        fileSharer.sharePdf(fileName, buildReportHtml(report, siteName, dayMs)),
-      );
+      void runExport('PDF', () => {
+        const report = buildVisitReport(visitDraws, allDraws, hasEverEvictedDraw);
+        return fileSharer.sharePdf(fileName, buildReportHtml(report, siteName, dayMs));
+      });
     },
   };
 }

@@ -12,7 +12,7 @@ import { OPERATIONS } from './operations';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { assertProperty } from '../../support/assertProperty';
 import { buildDraws } from '../../support/builders';
-import { installFakeAppState } from '../../support/renderApp';
+import { installFakeAppState, runTimers } from '../../support/renderApp';
 import { createSqliteDatabase, openDrawStore } from '../../support/sqlite';
 
 /** Two saves from the limit, so that most sequences reach it. */
@@ -82,6 +82,7 @@ test('no sequence of actions and faults loses or duplicates a draw, or corrupts 
 
     for (const [operationName, seed] of operations) {
       await OPERATIONS[operationName](app, model, seed);
+      await runTimers();
 
       const { draws, sites, timer } = app.state;
       const elapsedMs = getElapsedMs(timer, app.clock.getMonotonicMs());
