@@ -83,6 +83,28 @@ export function TimerProvider({ initialTimer, children }: Props) {
     setPrompt(detectInterruption(latestTimerRef.current, clockSample) ?? prompt);
   });
 
+  function startDraw(touchDownMonotonicMs: number) {
+    const clockSample = sampleClock(clock);
+    const event = { drawId: createId(), offsetGal, touchDownMonotonicMs, clockSample };
+    if (applyTransition((current) => startTimer(current, event))) triggerHapticTick();
+  }
+
+  function stopDraw(touchDownMonotonicMs: number) {
+    if (prompt) return;
+    const hasStopped = applyTransition((current) => stopTimer(current, touchDownMonotonicMs));
+    if (hasStopped) triggerHapticTick();
+  }
+
+  function resumeDraw() {
+    applyTransition((current) => acceptClockDrift(current, sampleClock(clock)));
+    setPrompt(null);
+  }
+
+  function resetTimer() {
+    applyTransition(() => IDLE_TIMER);
+    setPrompt(null);
+  }
+
   const value: TimerContextValue = {
     timer,
     prompt,
@@ -90,28 +112,10 @@ export function TimerProvider({ initialTimer, children }: Props) {
     cancelCapture: () => applyTransition(cancelStartCapture),
     confirmTotal: (total) => applyTransition((current) => recordTotal(current, total)),
     saveDraft: (draft) => applyTransition((current) => recordDraft(current, draft)),
-
-    startDraw(touchDownMonotonicMs) {
-      const clockSample = sampleClock(clock);
-      const event = { drawId: createId(), offsetGal, touchDownMonotonicMs, clockSample };
-      if (applyTransition((current) => startTimer(current, event))) triggerHapticTick();
-    },
-
-    stopDraw(touchDownMonotonicMs) {
-      if (prompt) return;
-      const hasStopped = applyTransition((current) => stopTimer(current, touchDownMonotonicMs));
-      if (hasStopped) triggerHapticTick();
-    },
-
-    resumeDraw() {
-      applyTransition((current) => acceptClockDrift(current, sampleClock(clock)));
-      setPrompt(null);
-    },
-
-    resetTimer() {
-      applyTransition(() => IDLE_TIMER);
-      setPrompt(null);
-    },
+    startDraw,
+    stopDraw,
+    resumeDraw,
+    resetTimer,
   };
   return <TimerContext value={value}>{children}</TimerContext>;
 }

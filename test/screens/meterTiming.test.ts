@@ -95,6 +95,29 @@ test('the screen stays awake only while running', async () => {
   expect(isScreenKeptAwake()).toBe(false);
 });
 
+test.each([
+  [400, 'Stopped'],
+  [1000, 'Ready'],
+])('%d ms after Stop, the Meter under Enter Reading shows %s', async (delayMs, expectedText) => {
+  const { clock } = await renderApp();
+  await timeDraw(clock, 30_000);
+
+  await runTimers(delayMs);
+
+  expect(screen.getByText(expectedText, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('the draw keeps its time after the covered Meter has reset', async () => {
+  const { clock } = await renderApp();
+  await timeDraw(clock, 30_000);
+  await runTimers(1000);
+
+  await enterReading('4');
+  await pressButton('Save');
+
+  expect(getButton(/8\.00 GPM/)).toBeVisible();
+});
+
 test('a double tap on Start does not end the draw', async () => {
   const { clock } = await renderApp();
 

@@ -1,11 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { View, type ScrollView } from 'react-native';
 
-import { DeferredContent } from '@/components/DeferredContent';
 import { ScreenLayout } from '@/components/ScreenLayout';
 import { ScrollContent } from '@/components/ScrollContent';
-import { useTimer } from '@/contexts/TimerContext';
-import { IDLE_TIMER, isStarted } from '@/domain/timer';
+import { isStarted } from '@/domain/timer';
 import type { ScreenProps } from '@/routes/types';
 
 import { CurrentDrawSummary } from './CurrentDrawSummary';
@@ -15,11 +13,13 @@ import { MeterInstruments } from './MeterInstruments';
 import { MeterSheets } from './MeterSheets';
 import { StartControls } from './StartControls';
 import { StopControls } from './StopControls';
+import { useDisplayedTimer } from './useDisplayedTimer';
 
 export function MeterScreen({ navigation }: ScreenProps<'Meter'>) {
-  const { timer, prompt } = useTimer();
-  // After a reboot, the stored start time gives no elapsed time to show.
-  const isTiming = isStarted(timer) && prompt?.kind !== 'reboot';
+  const timer = useDisplayedTimer();
+  const isTiming = isStarted(timer);
+  // The setup is large, so it mounts and unmounts one render after the rest has changed.
+  const isSetupMounted = useDeferredValue(!isTiming);
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -33,14 +33,12 @@ export function MeterScreen({ navigation }: ScreenProps<'Meter'>) {
     >
       <View className="shrink">
         <ScrollContent ref={scrollViewRef}>
-          <MeterInstruments timer={isTiming ? timer : IDLE_TIMER} />
-          {isTiming ? (
-            <CurrentDrawSummary timer={timer} />
-          ) : (
-            // After Save, this mounts during the transition back to the Meter.
-            <DeferredContent>
+          <MeterInstruments timer={timer} />
+          {isTiming && <CurrentDrawSummary timer={timer} />}
+          {isSetupMounted && (
+            <View className={isTiming ? 'hidden' : 'gap-3'}>
               <DrawSetup navigation={navigation} />
-            </DeferredContent>
+            </View>
           )}
         </ScrollContent>
       </View>

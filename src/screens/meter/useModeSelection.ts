@@ -15,6 +15,7 @@ export function useModeSelection() {
   const { settings, updateSettings } = useSettings();
   const { timer, resetTimer } = useTimer();
   const [fallbackReason, setFallbackReason] = useState<FallbackReason | null>(null);
+  const isCapturingStart = timer.status === 'capturingStart';
 
   function applyCameraMode() {
     setFallbackReason(null);
@@ -25,7 +26,7 @@ export function useModeSelection() {
     setFallbackReason(reason);
     updateSettings({ mode: 'manual' });
     // A held start total would make the next draw a Camera draw.
-    if (timer.status === 'capturingStart') resetTimer();
+    if (isCapturingStart) resetTimer();
   }
 
   useCameraPermissionCheck((isGranted) => {

@@ -6,11 +6,11 @@ import { hasSameTags, type DrawTags } from '@/domain/draw';
 export function useTagSelection() {
   const { selectedTags, selectTags } = useSettings();
   const { timer, resetTimer } = useTimer();
+  const hasStartTotal = timer.status === 'capturingStart' && timer.startTotal !== 0;
 
   return {
     selectedTags,
     selectTags: (tags: DrawTags) => {
-      const hasStartTotal = timer.status === 'capturingStart' && timer.startTotal !== 0;
       if (hasStartTotal && !hasSameTags(tags, selectedTags)) resetTimer();
       selectTags(tags);
     },
