@@ -1,4 +1,5 @@
 import type { FileSharer } from '@/services/types';
+import { waitForTimeout } from '@/utils/waitForTimeout';
 
 /** Stands in for the time that a phone's share sheet is open. */
 const SHARE_DURATION_MS = 300;
@@ -9,7 +10,7 @@ function downloadFile(fileName: string, content: string, type: string): Promise<
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);
-  return new Promise((resolve) => setTimeout(resolve, SHARE_DURATION_MS));
+  return waitForTimeout(SHARE_DURATION_MS);
 }
 
 /** A page cannot create a PDF, so the report downloads as the HTML that a phone would print. */

@@ -10,6 +10,7 @@ import type {
   FrameCapture,
   GrayscaleFrame,
 } from '@/services/types';
+import { waitForTimeout } from '@/utils/waitForTimeout';
 
 import { drawDispenser, PHOTO_SIZE } from './drawDispenser';
 
@@ -69,7 +70,7 @@ export function createSimulatedCamera({ clock, condition, getTotalGal }: Options
       let redrawIntervalId: ReturnType<typeof setInterval> | undefined;
 
       async function captureFrame(): Promise<FrameCapture> {
-        await new Promise((resolve) => setTimeout(resolve, SHUTTER_DELAY_MS));
+        await waitForTimeout(SHUTTER_DELAY_MS);
         if (condition === 'sideways') return { isSideways: true };
         const capturedAtMonotonicMs = clock.getMonotonicMs();
         drawPhoto(canvas, capturedAtMonotonicMs);

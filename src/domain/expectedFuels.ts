@@ -11,16 +11,15 @@ const MIN_SURVEYED_PUMP_COUNT = 2;
 
 /**
  * Returns the gasoline grades that a site is assumed to sell. Midgrade is omitted only on the
- * evidence of `otherVisits`, because the visit in progress may not have reached it yet.
+ * evidence of `otherVisitDraws`, because the visit in progress may not have reached it yet.
  */
-export function listExpectedGasolineFuels(visitDraws: Draw[], otherVisits: Draw[][]): Fuel[] {
-  const otherDraws = otherVisits.flat();
-  const surveyedPumpNumbers = listPumpNumbers(otherDraws).filter((pumpNumber) =>
+export function listExpectedGasolineFuels(visitDraws: Draw[], otherVisitDraws: Draw[]): Fuel[] {
+  const surveyedPumpNumbers = listPumpNumbers(otherVisitDraws).filter((pumpNumber) =>
     ['Regular', 'Premium'].every((grade) =>
-      otherDraws.some((draw) => draw.pumpNumber === pumpNumber && draw.grade === grade),
+      otherVisitDraws.some((draw) => draw.pumpNumber === pumpNumber && draw.grade === grade),
     ),
   );
   return surveyedPumpNumbers.length >= MIN_SURVEYED_PUMP_COUNT
-    ? listTestedGasolineFuels([...visitDraws, ...otherDraws])
+    ? listTestedGasolineFuels([...visitDraws, ...otherVisitDraws])
     : GASOLINE_FUELS;
 }

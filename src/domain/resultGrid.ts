@@ -39,13 +39,13 @@ export function buildResultGrid(
 
 /**
  * Builds grids of at most three columns: gasoline first, then the other fuels. For a visit in
- * progress, the site's `otherVisits` (possibly none) add what is left to test: its known pumps and
+ * progress, the site's `otherVisitDraws` (possibly none) add what is left to test: its known pumps and
  * fuels, and its expected gasoline grades.
  */
-export function buildNarrowGrids(latestDraws: Draw[], otherVisits?: Draw[][]): ResultGrid[] {
-  const knownDraws = [latestDraws, ...(otherVisits ?? [])].flat();
-  const gasolineFuels = otherVisits
-    ? listExpectedGasolineFuels(latestDraws, otherVisits)
+export function buildNarrowGrids(latestDraws: Draw[], otherVisitDraws?: Draw[]): ResultGrid[] {
+  const knownDraws = [...latestDraws, ...(otherVisitDraws ?? [])];
+  const gasolineFuels = otherVisitDraws
+    ? listExpectedGasolineFuels(latestDraws, otherVisitDraws)
     : listTestedGasolineFuels(latestDraws);
   const otherFuels = listDistinctFuels(knownDraws).filter(({ grade }) => !isGasoline(grade));
 

@@ -12,7 +12,7 @@ type NextDrawSuggestions = { nextGrade: DrawTags | null; nextPump: DrawTags | nu
 export function suggestNextDraws(
   todayDraws: Draw[],
   selectedTags: DrawTags,
-  otherVisits: Draw[][],
+  otherVisitDraws: Draw[],
 ): NextDrawSuggestions {
   const [latestDraw] = todayDraws;
   if (!latestDraw || !hasSameTags(latestDraw, selectedTags)) {
@@ -24,7 +24,7 @@ export function suggestNextDraws(
 
   // Fuels other than gasoline count once tested at this site.
   const siteFuels = listDistinctFuels([
-    ...listExpectedGasolineFuels(siteDraws, otherVisits),
+    ...listExpectedGasolineFuels(siteDraws, otherVisitDraws),
     ...siteDraws,
   ]);
   const nextFuel = siteFuels

@@ -8,6 +8,7 @@ import { buildDrawsCsv } from '@/export/buildDrawsCsv';
 import { buildFileName } from '@/export/buildFileName';
 import { buildReportHtml } from '@/export/buildReportHtml';
 import { showToast } from '@/utils/showToast';
+import { waitForTimeout } from '@/utils/waitForTimeout';
 
 import { useHasEverEvictedDraw } from './useHasEverEvictedDraw';
 
@@ -33,7 +34,7 @@ export function useExport(): Exporter {
     isExportingRef.current = true;
     setIsExporting(true);
     // Building the file blocks the JS thread, so the busy state renders first.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForTimeout(0);
     try {
       await shareFile();
     } catch {

@@ -5,6 +5,7 @@ import { useCameraControls } from '@/contexts/CameraControlsContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { TotalSample } from '@/domain/recognition';
 import type { CameraFault, CameraStatus, FrameSource, TotalReader } from '@/services/types';
+import { waitForTimeout } from '@/utils/waitForTimeout';
 
 import { useCameraPermissionCheck } from './useCameraPermissionCheck';
 import { useIsAppActive } from './useIsAppActive';
@@ -62,7 +63,7 @@ export function useTotalRecognition({ isPaused = false, onFrame }: Options): Tot
     async function recognizeFrames(frameSource: FrameSource) {
       let errorCount = 0;
       while (errorCount < MAX_CONSECUTIVE_ERROR_COUNT) {
-        const interval = new Promise((resolve) => setTimeout(resolve, MIN_FRAME_INTERVAL_MS));
+        const interval = waitForTimeout(MIN_FRAME_INTERVAL_MS);
         const result = await recognizeFrame(frameSource, totalReader).catch(() => null);
         if (isCanceled) return;
         errorCount = result ? 0 : errorCount + 1;

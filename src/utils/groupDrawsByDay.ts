@@ -1,4 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Draw } from '@/domain/draw';
@@ -15,12 +14,4 @@ export function groupDrawsByDay(draws: Draw[]): DrawDay[] {
     days.set(dayStartMs, day);
   }
   return [...days.values()];
-}
-
-/** Excludes the visit on the day of `dayMs`. Unassigned draws may mix stations, so they have none. */
-export function listOtherVisits(draws: Draw[], siteId: string | null, dayMs: number): Draw[][] {
-  if (siteId === null) return [];
-  return groupDrawsByDay(draws.filter((draw) => draw.siteId === siteId))
-    .filter((visit) => !isSameDay(visit.dayStartMs, dayMs))
-    .map((visit) => visit.draws);
 }

@@ -10,7 +10,7 @@ function listExpectedGrades(visitTexts) {
       return buildDraw({ pumpNumber, grade });
     }),
   );
-  return listExpectedGasolineFuels(visitDraws, otherVisits).map(({ grade }) => grade);
+  return listExpectedGasolineFuels(visitDraws, otherVisits.flat()).map(({ grade }) => grade);
 }
 
 const TWO_GRADE_VISIT = '1 Regular, 1 Premium, 2 Regular, 2 Premium';

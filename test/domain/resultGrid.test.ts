@@ -50,7 +50,7 @@ test('a grid has at most three columns', () => {
 test('a visit in progress lists the pumps of earlier visits, without their results', () => {
   const draws = [buildDraw()];
 
-  const grids = buildNarrowGrids(draws, [[buildDraw({ pumpNumber: '2' })]]);
+  const grids = buildNarrowGrids(draws, [buildDraw({ pumpNumber: '2' })]);
 
   expect(formatGrids(grids)).toEqual([['Regular Midgrade Premium', '1: 8 - -', '2: - - -']]);
   expect(countUntestedCells(grids)).toBe(5);
@@ -62,7 +62,7 @@ test('a fuel other than gasoline is left to test only at a pump known to have it
     buildDraw({ pumpNumber: '11', grade: 'Diesel' }),
   ];
 
-  const grids = buildNarrowGrids(draws, [[buildDraw({ pumpNumber: '12', grade: 'Diesel' })]]);
+  const grids = buildNarrowGrids(draws, [buildDraw({ pumpNumber: '12', grade: 'Diesel' })]);
 
   expect(countUntestedCells(grids)).toBe(1);
 });

@@ -17,13 +17,11 @@ test('the next grade skips one already tested at the pump', () => {
 
 test('Premium follows Regular at a site whose earlier visit had no Midgrade', () => {
   const draw = buildDraw();
-  const otherVisits = [
-    ['1', '2'].flatMap((pumpNumber) => [
-      buildDraw({ pumpNumber }),
-      buildDraw({ pumpNumber, grade: 'Premium' }),
-    ]),
-  ];
-  expect(suggestNextDraws([draw], getTags(draw), otherVisits).nextGrade.grade).toBe('Premium');
+  const otherVisitDraws = ['1', '2'].flatMap((pumpNumber) => [
+    buildDraw({ pumpNumber }),
+    buildDraw({ pumpNumber, grade: 'Premium' }),
+  ]);
+  expect(suggestNextDraws([draw], getTags(draw), otherVisitDraws).nextGrade.grade).toBe('Premium');
 });
 
 test('no grade follows Premium at a site that has shown only gasoline', () => {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { CalculationCard } from '@/components/CalculationCard';
-import { EmptyState } from '@/components/EmptyState';
+import { DeletedRecordLayout } from '@/components/DeletedRecordLayout';
 import { FieldGroup } from '@/components/FieldGroup';
 import { FlowChangeSummary } from '@/components/FlowChangeSummary';
 import { FlowRatePanel } from '@/components/FlowRatePanel';
@@ -28,12 +28,13 @@ export function DrawDetailScreen({ navigation, route }: ScreenProps<'DrawDetail'
   const [isDeletePending, setIsDeletePending] = useState(false);
   const draw = draws.find(({ id }) => id === drawId);
 
-  // A deleted draw's row can be pressed until the log has reloaded.
   if (!draw) {
     return (
-      <ScreenLayout header={<HeaderBar title="Draw Detail" onBack={() => navigation.goBack()} />}>
-        <EmptyState icon={Trash} title="This draw was deleted" />
-      </ScreenLayout>
+      <DeletedRecordLayout
+        title="Draw Detail"
+        message="This draw was deleted"
+        onBack={() => navigation.goBack()}
+      />
     );
   }
 

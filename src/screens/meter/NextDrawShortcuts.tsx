@@ -6,7 +6,7 @@ import { useDrawLog } from '@/contexts/DrawLogContext';
 import { getFuelName } from '@/domain/grade';
 import { suggestNextDraws } from '@/domain/suggestions';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
-import { listOtherVisits } from '@/utils/groupDrawsByDay';
+import { listOtherVisitDraws } from '@/utils/listOtherVisitDraws';
 
 import { useTagSelection } from './useTagSelection';
 
@@ -14,9 +14,9 @@ export function NextDrawShortcuts() {
   const todayStartMs = useTodayStartMs();
   const { selectedTags, selectTags } = useTagSelection();
   const { draws } = useDrawLog();
-  const otherVisits = listOtherVisits(draws, selectedTags.siteId, todayStartMs);
+  const otherVisitDraws = listOtherVisitDraws(draws, selectedTags.siteId, todayStartMs);
   const todayDraws = draws.filter((draw) => isSameDay(draw.createdAt, todayStartMs));
-  const { nextGrade, nextPump } = suggestNextDraws(todayDraws, selectedTags, otherVisits);
+  const { nextGrade, nextPump } = suggestNextDraws(todayDraws, selectedTags, otherVisitDraws);
   if (!nextGrade && !nextPump) return null;
 
   return (

@@ -1,8 +1,8 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
+import { DeletedRecordLayout } from '@/components/DeletedRecordLayout';
 import { EmptyState } from '@/components/EmptyState';
 import { HeaderBar } from '@/components/HeaderBar';
 import { ScreenLayout } from '@/components/ScreenLayout';
@@ -40,12 +40,13 @@ export function SiteReportScreen({ navigation, route }: ScreenProps<'SiteReport'
     navigation.popToTop();
   }
 
-  // A deleted site's row can be pressed until the log has reloaded.
   if (siteId !== null && !sites.some(({ id }) => id === siteId)) {
     return (
-      <ScreenLayout header={<HeaderBar title="Site Report" onBack={() => navigation.goBack()} />}>
-        <EmptyState icon={Trash} title="This site was deleted" />
-      </ScreenLayout>
+      <DeletedRecordLayout
+        title="Site Report"
+        message="This site was deleted"
+        onBack={() => navigation.goBack()}
+      />
     );
   }
 

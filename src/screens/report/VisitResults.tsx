@@ -8,8 +8,9 @@ import { buildNarrowGrids, countUntestedCells, isMidgradeOmitted } from '@/domai
 import { buildVisitReport } from '@/domain/visitReport';
 import { useHasEverEvictedDraw } from '@/hooks/useHasEverEvictedDraw';
 import { useTodayStartMs } from '@/hooks/useTodayStartMs';
-import { listOtherVisits, type DrawDay } from '@/utils/groupDrawsByDay';
+import type { DrawDay } from '@/utils/groupDrawsByDay';
 import { INCOMPLETE_VISIT_WARNING } from '@/utils/incompleteVisitLabels';
+import { listOtherVisitDraws } from '@/utils/listOtherVisitDraws';
 
 import { ReportList } from './ReportList';
 import type { GridActions } from './ResultGridRow';
@@ -26,8 +27,8 @@ export function VisitResults({ visit, siteId, visitSelector, onOpenDraw, onTest 
   const { draws: allDraws } = useDrawLog();
   const hasEverEvictedDraw = useHasEverEvictedDraw();
   const report = buildVisitReport(visit.draws, allDraws, hasEverEvictedDraw);
-  const otherVisits = listOtherVisits(allDraws, siteId, visit.dayStartMs);
-  const grids = buildNarrowGrids(report.latestDraws, isToday ? otherVisits : undefined);
+  const otherVisitDraws = listOtherVisitDraws(allDraws, siteId, visit.dayStartMs);
+  const grids = buildNarrowGrids(report.latestDraws, isToday ? otherVisitDraws : undefined);
 
   return (
     <ReportList
